@@ -1,1 +1,25 @@
-export {};
+// The rules of the product, shared by the server and the app.
+export * from './access';
+export * from './calendar';
+export * from './limits';
+export * from './lookups';
+export * from './protocol';
+export * from './record-set';
+export * from './refusal';
+export * from './resources';
+export { decideNow, decideWrite } from './rules/decide';
+export type { Decision, Query, Steps, WriteContext } from './rules/ledger';
+export { nextTaskId } from './rules/series';
+export * from './schedule';
+export * from './schemas/assets';
+export * from './schemas/containers';
+export * as field from './schemas/fields';
+export * from './schemas/incidents';
+export * from './schemas/inspections';
+export * from './schemas/issues';
+export * from './schemas/places';
+export * from './schemas/tasks';
+export * from './schemas/templates';
+export * from './schemas/users';
+export * from './standing';
+export * from './working-set';

@@ -1,0 +1,86 @@
+// A manager's edits to a task: its fields, for this time only or from now on.
+import { conflict, parseOrRefuse } from '../refusal';
+import { nextDueDate, plannedDate, usualAssigneeId } from '../schedule';
+import { taskFields, taskShape, type Task, type TaskFields } from '../schemas/tasks';
+import { checkAssignee, checkLink, readPlacedFields } from './common';
+import type { Ledger, Steps } from './ledger';
+import { pastAssignees, UNTOUCHED } from './series';
+
+export type Edits = Partial<Record<keyof TaskFields, unknown>>;
+
+/** A write with a status may be a whole record sent back, where only what differs is an edit. */
+export function editsIn(payload: Record<string, unknown>, task: Task): Edits {
+  const keys = (Object.keys(taskShape) as (keyof TaskFields)[]).filter(
+    key => key in payload && !('status' in payload && payload[key] === task[key])
+  );
+  return Object.fromEntries(keys.map(key => [key, payload[key]]));
+}
+
+function* readTaskFields(ledger: Ledger, sent: Edits, task?: Task): Steps<TaskFields> {
+  const fields = yield* readPlacedFields(ledger, taskFields, task, sent);
+  yield* checkAssignee(ledger, fields, task);
+  yield* checkLink(ledger, 'templates', 'template_id', fields, task);
+  return fields;
+}
+
+export function* newTask(ledger: Ledger): Steps<Task> {
+  return {
+    ...ledger.stamp(),
+    ...(yield* readTaskFields(ledger, ledger.write.payload)),
+    ...UNTOUCHED,
+    created_by: ledger.actor.id,
+    series_id: ledger.write.record_id,
+    sequence: 0,
+    past_assignee_ids: [],
+    skips: [],
+    previous_inspection_id: null,
+  };
+}
+
+export function* editedTask(
+  ledger: Ledger,
+  task: Task,
+  edits: Edits,
+  onlyThisTime: boolean
+): Steps<Task> {
+  const fields = yield* readTaskFields(ledger, edits, task);
+  const remembered = (key: 'due_date' | 'assignee_id', usual: string): string | null =>
+    fields.repeat === 'none' || fields[key] === usual || (key in edits && !onlyThisTime)
+      ? null
+      : usual;
+  return {
+    ...task,
+    ...fields,
+    planned_date: remembered('due_date', plannedDate(task)),
+    usual_assignee_id: remembered('assignee_id', usualAssigneeId(task)),
+    past_assignee_ids: pastAssignees(task, fields.assignee_id),
+  };
+}
+
+/**
+ * Edits made to a task that was finished first, as they apply to the series' unfinished task.
+ * A new date is stepped forward, so the plan is the same whichever write arrived first.
+ */
+export function carriedForward(
+  edits: Edits,
+  finished: Task,
+  unfinished: Task,
+  onlyThisTime: boolean
+): Edits {
+  if (onlyThisTime) {
+    const { due_date, assignee_id, ...lasting } = edits;
+    if (Object.keys(lasting).length === 0) throw finalRefusal(finished);
+    return lasting;
+  }
+  if (!('due_date' in edits)) return edits;
+  const fields = parseOrRefuse(taskFields, { ...unfinished, ...edits });
+  const repeat = fields.repeat === 'none' ? finished.repeat : fields.repeat;
+  let { due_date } = fields;
+  for (let step = finished.sequence; step < unfinished.sequence && repeat !== 'none'; step++) {
+    due_date = nextDueDate(due_date, repeat);
+  }
+  return { ...edits, due_date };
+}
+
+export const finalRefusal = (task: Task): Error =>
+  conflict(`“${task.title}” was already ${task.status}, and that is final.`);

@@ -1,0 +1,111 @@
+// Writes to tasks: scheduling, changes of plan, marking done, cancelling, and failed attempts.
+import type * as z from 'zod';
+
+import { mayWork } from '../access';
+import { conflict, forbidden, invalid, parseOrRefuse } from '../refusal';
+import { isUnfinished } from '../schedule';
+import { taskActions, taskAttemptFields, type Task } from '../schemas/tasks';
+import { appendOnly, requireManager, type Rules } from './common';
+import type { Ledger, Steps } from './ledger';
+import { asCancelled, catchUp, finishAndRepeat, skipDates, unfinishedTaskOf } from './series';
+import {
+  carriedForward,
+  editedTask,
+  editsIn,
+  finalRefusal,
+  newTask,
+  type Edits,
+} from './task-plan';
+
+type Actions = z.output<typeof taskActions>;
+
+const CATCH_UP_REASON = 'Skipped to catch up';
+
+export function requireWorker(ledger: Ledger, task: Task): void {
+  if (!mayWork(ledger.actor, task)) throw forbidden('This task is assigned to someone else.');
+}
+
+export function* completeTask(
+  ledger: Ledger,
+  task: Task,
+  completedAt: string,
+  inspectionId: string | null
+): Steps<void> {
+  yield* finishAndRepeat(ledger, {
+    ...task,
+    status: 'done',
+    completed_at: completedAt,
+    completed_by: ledger.actor.id,
+    inspection_id: inspectionId,
+  });
+}
+
+function* act(ledger: Ledger, task: Task, actions: Actions): Steps<void> {
+  const reason = actions.cancel_reason ?? null;
+  if (actions.stop_repeating) return ledger.put('tasks', asCancelled(ledger, task, reason));
+  if (actions.skip) {
+    return yield* skipDates(ledger, task, { ...actions.skip, user_id: ledger.actor.id });
+  }
+  if (actions.catch_up) return yield* catchUp(ledger, task, reason ?? CATCH_UP_REASON);
+
+  switch (actions.status) {
+    case 'cancelled':
+      return yield* finishAndRepeat(ledger, asCancelled(ledger, task, reason));
+    case 'done':
+      if (task.type === 'inspection') throw conflict('Submit the inspection to finish this task.');
+      return yield* completeTask(ledger, task, ledger.timeOfWork(actions.completed_at), null);
+    case 'in_progress':
+      return ledger.put('tasks', { ...task, status: 'in_progress' });
+    default:
+      return ledger.put('tasks', task);
+  }
+}
+
+/** A finished task never changes, but a change meant for its series lands on the unfinished one. */
+function* actOnSeries(ledger: Ledger, finished: Task, edits: Edits, actions: Actions): Steps<void> {
+  const { status, ...seriesActions } = actions;
+  const hasEdits = Object.keys(edits).length > 0;
+  const isForSeries = actions.stop_repeating || actions.catch_up || actions.skip !== undefined;
+  if (status && status !== finished.status && !isForSeries) throw finalRefusal(finished);
+  ledger.put('tasks', finished);
+
+  const unfinished = yield* unfinishedTaskOf(ledger, finished.series_id);
+  if (!unfinished) {
+    if (hasEdits) throw finalRefusal(finished);
+    return;
+  }
+  const carried = hasEdits
+    ? carriedForward(edits, finished, unfinished, actions.only_this_time)
+    : edits;
+  yield* act(ledger, yield* editedTask(ledger, unfinished, carried, false), seriesActions);
+}
+
+export const taskRules: Rules<'tasks'> = {
+  *upsert(ledger, existing) {
+    if (!existing) requireManager(ledger, 'schedule tasks');
+    const actions = parseOrRefuse(taskActions, ledger.write.payload);
+    if (!existing) return yield* act(ledger, yield* newTask(ledger), actions);
+
+    const edits = editsIn(ledger.write.payload, existing);
+    const { status, stop_repeating, skip, catch_up, only_this_time } = actions;
+    if (status === 'cancelled' || stop_repeating || skip || catch_up) {
+      requireManager(ledger, 'cancel tasks');
+    }
+    if (Object.keys(edits).length > 0) requireManager(ledger, 'change tasks');
+    requireWorker(ledger, existing);
+
+    if (!isUnfinished(existing)) return yield* actOnSeries(ledger, existing, edits, actions);
+    yield* act(ledger, yield* editedTask(ledger, existing, edits, only_this_time), actions);
+  },
+};
+
+export const taskAttemptRules = appendOnly(
+  'task_attempts',
+  taskAttemptFields,
+  function* (ledger, attempt) {
+    const task = yield* ledger.get('tasks', attempt.task_id);
+    if (!task) throw invalid('task_id', 'This task is no longer on the schedule.');
+    requireWorker(ledger, task);
+    ledger.put('task_attempts', { ...ledger.stamp(), ...attempt, series_id: task.series_id });
+  }
+);
