@@ -12,5 +12,6 @@ module.exports = {
     nodeProject('domain', 'packages/domain'),
     nodeProject('server', 'apps/server'),
     nodeProject('sync', 'e2e'),
+    ...require('./apps/mobile/jest-projects'),
   ],
 };

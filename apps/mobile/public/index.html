@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#0D7377" />
+    <meta name="color-scheme" content="light" />
+    <title>Campus Safety</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f9fafb;
+      }
+      #root {
+        display: flex;
+      }
+      /* Two rings, so that focus shows on white and on teal, and inside clipped cards. */
+      [tabindex]:focus-visible {
+        outline: 2px solid #084b4d;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px #fff !important;
+      }
+      input:focus,
+      textarea:focus {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Campus Safety needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

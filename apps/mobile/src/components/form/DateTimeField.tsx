@@ -1,0 +1,82 @@
+// A form's moment, as an ISO timestamp, picked as a date and a time on the device's clock.
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/ui/Row';
+import { toDateText } from './date-text';
+import { DateBox } from './DateBox';
+import type { DateLimits } from './DateSheet';
+import type { FieldProps } from './field-props';
+import { FieldFrame } from './FieldFrame';
+import { SelectBox } from './SelectBox';
+
+const TimePicker = lazy(async () => ({ default: (await import('./paper-dates')).TimePickerModal }));
+
+export function DateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  min,
+  max,
+  ...frame
+}: FieldProps<Values, Output> & DateLimits): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [isClockOpen, setClockOpen] = useState(false);
+  const [openedAt] = useState(() => new Date());
+  const moment = value ? new Date(value) : openedAt;
+  const clock = { hours: moment.getHours(), minutes: moment.getMinutes() };
+  const change = (date: string, time: typeof clock): void =>
+    onChange(set(parseISO(date), time).toISOString());
+
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      <Row>
+        <View style={styles.date}>
+          <DateBox
+            ref={ref}
+            label={`${frame.label}: date`}
+            hideLabel
+            min={min}
+            max={max}
+            value={value ? toDateText(moment) : null}
+            onPick={date => change(date, clock)}
+          />
+        </View>
+        <View style={styles.time}>
+          <SelectBox
+            label={`${frame.label}: time`}
+            hideLabel
+            icon="time-outline"
+            placeholder="Time"
+            text={value ? format(moment, 'h:mm a') : ''}
+            onPress={() => setClockOpen(true)}
+          />
+        </View>
+      </Row>
+      {isClockOpen && (
+        <Suspense>
+          <TimePicker
+            visible
+            locale="en"
+            {...clock}
+            onDismiss={() => setClockOpen(false)}
+            onConfirm={time => {
+              change(toDateText(moment), time);
+              setClockOpen(false);
+            }}
+          />
+        </Suspense>
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flexGrow: 3, flexBasis: 200 },
+  time: { flexGrow: 1, flexBasis: 136 },
+});

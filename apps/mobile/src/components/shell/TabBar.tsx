@@ -1,0 +1,64 @@
+// The bar of five tabs, for the `tabBar` of the tabs' layout.
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { surfaces } from '@/theme/surfaces';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
+
+const TABS: { route: string; label: string; icon: IconName; activeIcon: IconName }[] = [
+  { route: 'index', label: 'Home', icon: 'home-outline', activeIcon: 'home' },
+  { route: 'schedule', label: 'Schedule', icon: 'calendar-outline', activeIcon: 'calendar' },
+  { route: 'inventory', label: 'Inventory', icon: 'flask-outline', activeIcon: 'flask' },
+  { route: 'assets', label: 'Assets', icon: 'medkit-outline', activeIcon: 'medkit' },
+  { route: 'more', label: 'More', icon: 'grid-outline', activeIcon: 'grid' },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[surfaces.column, styles.tabs]}>
+        {TABS.map(({ route: name, label, icon, activeIcon }) => {
+          const route = state.routes.find(each => each.name === name);
+          if (!route) return null;
+          const isActive = route === state.routes[state.index];
+          const ink = isActive ? 'primary' : 'textMuted';
+          const open = (): void => {
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (!isActive) navigation.navigate(name);
+          };
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isActive}
+              onPress={open}
+              style={styles.tab}
+            >
+              <Icon name={isActive ? activeIcon : icon} size={22} color={colors[ink]} />
+              <Text variant="badge" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
+  tabs: { flexDirection: 'row', paddingVertical: spacing.xs },
+  tab: {
+    flex: 1,
+    minHeight: sizes.field,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: radii.md,
+  },
+});

@@ -1,0 +1,37 @@
+// A status in words on a coloured pill.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones, type Tone } from '@/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Badge({ label, tone = 'grey', icon }: BadgeProps): ReactElement {
+  return (
+    <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
+      {icon && <Icon name={icon} size={12} color={tones[tone].text} />}
+      <Text variant="badge" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: radii.md,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,30 @@
+// The app's motif: a filled icon on a rounded square tinted with its colour.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, tones, type Tone } from '@/theme/tokens';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+  round?: boolean;
+  /** White on the full colour, as in the logo. */
+  solid?: boolean;
+}
+
+export function IconTile({ icon, tone = 'teal', size = 48, round, solid }: Props): ReactElement {
+  const palette = tones[tone];
+  const shape = { width: size, height: size, borderRadius: round ? radii.pill : size * 0.3 };
+  return (
+    <View style={[styles.tile, shape, { backgroundColor: solid ? palette.solid : palette.tint }]}>
+      <Icon
+        name={icon}
+        size={Math.round(size * 0.48)}
+        color={solid ? colors.onPrimary : palette.icon}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

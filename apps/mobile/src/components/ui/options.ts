@@ -1,0 +1,37 @@
+// What chips and pickers choose among.
+import type { Tone } from '@/theme/tokens';
+import type { IconName } from './Icon';
+
+export interface Option<Value extends string = string> {
+  value: Value;
+  label: string;
+  /** A second line in a picker, which its search also reads. */
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+/** Options from a table of labels, in the table's order. */
+export function optionsFrom<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map(value => ({ value, label: labels[value] }));
+}
+
+export function toggled<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter(each => each !== value) : [...values, value];
+}
+
+/** The options that hold every word of the query, in any order and case. */
+export function matchingOptions<Value extends string>(
+  options: readonly Option<Value>[],
+  query: string
+): readonly Option<Value>[] {
+  const words = query
+    .toLowerCase()
+    .split(/[\s,]+/)
+    .filter(Boolean);
+  if (words.length === 0) return options;
+  return options.filter(({ label, description = '' }) => {
+    const text = `${label} ${description}`.toLowerCase();
+    return words.every(word => text.includes(word));
+  });
+}
