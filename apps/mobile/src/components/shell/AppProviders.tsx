@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeedbackHost } from '@/components/ui/FeedbackHost';
+import { useAppCache } from '@/hooks/useAppCache';
 import { paperSettings, paperTheme } from '@/theme/paper';
 import { colors } from '@/theme/tokens';
 import { GestureRoot } from './GestureRoot';
@@ -14,6 +15,7 @@ import { GestureRoot } from './GestureRoot';
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   // Nothing waits for the font: each icon appears when it has loaded.
   useFonts(Ionicons.font);
+  useAppCache();
   return (
     <GestureRoot style={styles.root}>
       <SafeAreaProvider>
