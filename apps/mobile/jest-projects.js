@@ -10,6 +10,7 @@ const UNCOMPILED = [
   '@shopify/flash-list',
   'standard-navigation',
   'color',
+  'uuid',
 ];
 
 module.exports = ['ios', 'android'].map(platform => ({

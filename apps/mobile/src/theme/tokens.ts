@@ -43,6 +43,7 @@ export const sizes = {
   touch: 44,
   button: 48,
   field: 56,
+  thumbnail: 92,
   /** The widest that a column of content grows on a tablet or desktop. */
   narrow: 440,
   column: 720,

@@ -1,6 +1,6 @@
 // A labelled date, as YYYY-MM-DD, picked in a sheet. DateField binds it to a form.
+import { toLocalNoon } from '@campus-safety/domain';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement, type Ref } from 'react';
 import type { View } from 'react-native';
 import { DateSheet, type DateLimits } from './DateSheet';
@@ -16,7 +16,7 @@ interface Props extends FieldFrameProps, DateLimits {
 
 export function DateBox({ value, onPick, min, max, ...box }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const text = value ? format(parseISO(value), 'EEE, MMM d, yyyy') : '';
+  const text = value ? format(toLocalNoon(value), 'EEE, MMM d, yyyy') : '';
   return (
     <>
       <SelectBox

@@ -1,14 +1,14 @@
 // A calendar in a sheet. Tapping a day, or typing a date, picks it and closes the sheet.
-import { parseISO } from 'date-fns/parseISO';
+import { fromLocalDate, toLocalNoon } from '@campus-safety/domain';
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LoadingBlocks } from '@/components/ui/LoadingBlocks';
 import { Sheet } from '@/components/ui/Sheet';
-import { readTypedDate, toDateText } from './date-text';
+import { readTypedDate } from './typed-date';
 import { TextBox } from './TextBox';
 
 const Calendar = lazy(async () => ({ default: (await import('./paper-dates')).Calendar }));
-const CALENDAR_HEIGHT = 400;
+const CALENDAR_HEIGHT = 424;
 
 export interface DateLimits {
   /** The earliest and latest dates that may be picked, as YYYY-MM-DD. */
@@ -24,7 +24,7 @@ interface Props extends DateLimits {
 }
 
 const toDate = (text: string | null | undefined): Date | undefined =>
-  text ? parseISO(text) : undefined;
+  text ? toLocalNoon(text) : undefined;
 
 export function DateSheet({ title, value, min, max, onPick, onClose }: Props): ReactElement {
   const [typed, setTyped] = useState('');
@@ -58,7 +58,7 @@ export function DateSheet({ title, value, min, max, onPick, onClose }: Props): R
             mode="single"
             date={toDate(value)}
             validRange={{ startDate: toDate(min), endDate: toDate(max) }}
-            onChange={({ date }) => date && pick(toDateText(date))}
+            onChange={({ date }) => date && pick(fromLocalDate(date))}
           />
         </Suspense>
       </View>

@@ -1,19 +1,17 @@
 // A form's moment, as an ISO timestamp, picked as a date and a time on the device's clock.
+import { fromLocalDate, toLocalNoon } from '@campus-safety/domain';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Row';
-import { toDateText } from './date-text';
 import { DateBox } from './DateBox';
 import type { DateLimits } from './DateSheet';
 import type { FieldProps } from './field-props';
 import { FieldFrame } from './FieldFrame';
 import { SelectBox } from './SelectBox';
-
-const TimePicker = lazy(async () => ({ default: (await import('./paper-dates')).TimePickerModal }));
+import { TimeSheet, type ClockTime } from './TimeSheet';
 
 export function DateTimeField<Values extends FieldValues, Output>({
   control,
@@ -30,8 +28,8 @@ export function DateTimeField<Values extends FieldValues, Output>({
   const [openedAt] = useState(() => new Date());
   const moment = value ? new Date(value) : openedAt;
   const clock = { hours: moment.getHours(), minutes: moment.getMinutes() };
-  const change = (date: string, time: typeof clock): void =>
-    onChange(set(parseISO(date), time).toISOString());
+  const change = (date: string, time: ClockTime): void =>
+    onChange(set(toLocalNoon(date), time).toISOString());
 
   return (
     <FieldFrame {...frame} error={fieldState.error?.message}>
@@ -43,7 +41,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
             hideLabel
             min={min}
             max={max}
-            value={value ? toDateText(moment) : null}
+            value={value ? fromLocalDate(moment) : null}
             onPick={date => change(date, clock)}
           />
         </View>
@@ -59,18 +57,12 @@ export function DateTimeField<Values extends FieldValues, Output>({
         </View>
       </Row>
       {isClockOpen && (
-        <Suspense>
-          <TimePicker
-            visible
-            locale="en"
-            {...clock}
-            onDismiss={() => setClockOpen(false)}
-            onConfirm={time => {
-              change(toDateText(moment), time);
-              setClockOpen(false);
-            }}
-          />
-        </Suspense>
+        <TimeSheet
+          title={frame.label}
+          value={clock}
+          onPick={time => change(fromLocalDate(moment), time)}
+          onClose={() => setClockOpen(false)}
+        />
       )}
     </FieldFrame>
   );

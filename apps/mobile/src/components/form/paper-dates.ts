@@ -3,4 +3,4 @@ import { en, registerTranslation } from 'react-native-paper-dates';
 
 registerTranslation('en', en);
 
-export { Calendar, TimePickerModal } from 'react-native-paper-dates';
+export { Calendar, TimePicker } from 'react-native-paper-dates';
