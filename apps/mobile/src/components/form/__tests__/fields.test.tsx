@@ -79,7 +79,7 @@ test('a typed date is taken only within its limits', async () => {
     fireEvent(screen.getByLabelText('Type a date'), 'submitEditing');
   };
   press('button', 'Due date');
-  await screen.findByLabelText('Next', {}, { timeout: 30_000 });
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull(), { timeout: 30_000 });
   type('2026-12-31');
   expect(screen.getByText('Enter 2027-01-01 or a later date.')).toBeOnTheScreen();
   type('2028/2/29');
