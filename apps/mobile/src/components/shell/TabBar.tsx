@@ -12,7 +12,7 @@ const TABS: { route: string; label: string; icon: IconName; activeIcon: IconName
   { route: 'index', label: 'Home', icon: 'home-outline', activeIcon: 'home' },
   { route: 'schedule', label: 'Schedule', icon: 'calendar-outline', activeIcon: 'calendar' },
   { route: 'inventory', label: 'Inventory', icon: 'flask-outline', activeIcon: 'flask' },
-  { route: 'assets', label: 'Assets', icon: 'medkit-outline', activeIcon: 'medkit' },
+  { route: 'safety-assets', label: 'Assets', icon: 'medkit-outline', activeIcon: 'medkit' },
   { route: 'more', label: 'More', icon: 'grid-outline', activeIcon: 'grid' },
 ];
 

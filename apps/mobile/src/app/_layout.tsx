@@ -1,0 +1,15 @@
+// The root of the app.
+import type { ReactElement } from 'react';
+import { AppProviders } from '@/components/shell/AppProviders';
+import { ScreenStack } from '@/components/shell/ScreenStack';
+import { SessionGate } from '@/components/shell/SessionGate';
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <SessionGate>
+        <ScreenStack />
+      </SessionGate>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,35 @@
+// Which cached records Home needs at once, and which have aged out of the working set.
+import {
+  activityTime,
+  companionsOf,
+  isForHome,
+  isLive,
+  LOOKUP_KEYS,
+  lookupValue,
+  recordKey,
+  type Change,
+} from '@campus-safety/domain';
+
+export const keyOf = ({ resource, record }: Change): string => recordKey(resource, record.id);
+
+/** Home's progress also counts the tasks that were finished since `recently`. */
+export const belongsAtHome = (change: Change, recently: string): boolean =>
+  isForHome(change) ||
+  (isLive(change) && change.resource === 'tasks' && (change.record.completed_at ?? '') >= recently);
+
+/** Tombstones stay, so that no older copy can bring a deleted record back. */
+export function agedOut(changes: readonly Change[], workingSetStart: string): Change[] {
+  const live = changes.filter(isLive);
+  const companions = new Set(
+    live.flatMap(companionsOf).map(query => {
+      if ('by' in query) return `${query.resource}/${query.by}/${query.value}`;
+      return 'id' in query ? recordKey(query.resource, query.id) : query.resource;
+    })
+  );
+  const isCompanion = (change: Change): boolean =>
+    companions.has(keyOf(change)) ||
+    LOOKUP_KEYS.some(by => companions.has(`${change.resource}/${by}/${lookupValue(change, by)}`));
+  return live.filter(
+    change => (activityTime(change) ?? workingSetStart) < workingSetStart && !isCompanion(change)
+  );
+}
