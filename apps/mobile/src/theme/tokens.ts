@@ -46,6 +46,7 @@ export const sizes = {
   thumbnail: 92,
   /** The widest that a column of content grows on a tablet or desktop. */
   narrow: 440,
+  sheet: 600,
   column: 720,
   wide: 1160,
 } as const;

@@ -2,7 +2,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '@/theme/tokens';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
-    maxWidth: 560,
+    maxWidth: sizes.sheet,
     flexShrink: 1,
     borderTopLeftRadius: radii.xxl,
     borderTopRightRadius: radii.xxl,
