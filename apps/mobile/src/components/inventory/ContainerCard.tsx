@@ -1,0 +1,30 @@
+// One container in a list.
+import type { Container } from '@campus-safety/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Badge } from '@/components/ui/Badge';
+import { RowCard } from '@/components/ui/RowCard';
+import { usePlaceLabel } from '@/hooks/useNames';
+import { hazardLabel, quantityLabel } from './container-labels';
+import { ContainerBadges } from './ContainerBadges';
+
+export function ContainerCard({ container }: { container: Container }): ReactElement {
+  const cas = container.cas ? ` · CAS ${container.cas}` : '';
+  return (
+    <RowCard
+      icon="flask"
+      tone={container.status === 'disposed' ? 'grey' : 'teal'}
+      title={container.chemical_name}
+      subtitle={`${quantityLabel(container)}${cas}\n${usePlaceLabel(container)}`}
+      badges={
+        <>
+          <ContainerBadges container={container} />
+          {container.hazard_classes.map(hazard => (
+            <Badge key={hazard} label={hazardLabel(hazard)} />
+          ))}
+        </>
+      }
+      onPress={() => router.push(`/containers/${container.id}`)}
+    />
+  );
+}
