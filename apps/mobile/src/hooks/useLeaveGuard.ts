@@ -4,13 +4,13 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
 import { goBack } from '@/lib/navigation';
 import { confirm } from '@/store/feedback.store';
-import { useUnloadWarning } from './useUnloadWarning';
+import { useBrowserLeaveGuard } from './useBrowserLeaveGuard';
 
 /** Returns `leave`, which navigates (back, by default) without asking: call it after a save. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
-  useUnloadWarning(hasUnsavedChanges);
+  useBrowserLeaveGuard(hasUnsavedChanges);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const mayLeave =

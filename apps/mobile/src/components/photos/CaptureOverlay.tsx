@@ -1,7 +1,6 @@
 // Covers the screen while a photo is taken and kept, so a form cannot be sent without it.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
@@ -23,7 +22,7 @@ export function CaptureOverlay({
       ) : (
         <View style={styles.stage}>
           <Card style={styles.saving}>
-            <ActivityIndicator aria-hidden />
+            <ActivityIndicator aria-hidden color={colors.primary} />
             <Text variant="link" role="status">
               Saving photo…
             </Text>

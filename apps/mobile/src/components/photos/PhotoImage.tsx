@@ -1,7 +1,6 @@
 // A stored photo filling its box, or a sign that it is loading or cannot be shown.
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePhotoUri } from '@/hooks/usePhotos';

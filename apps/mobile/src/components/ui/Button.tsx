@@ -1,7 +1,6 @@
 // A labelled button. The label wraps, so large text is never cut off.
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -70,7 +69,7 @@ export function Button({
       ]}
     >
       {loading ? (
-        <ActivityIndicator aria-hidden size={18} color={colors[ink]} />
+        <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
         icon && <Icon name={icon} size={18} color={colors[ink]} />
       )}

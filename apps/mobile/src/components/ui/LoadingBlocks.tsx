@@ -1,7 +1,8 @@
 // Pulsing grey blocks where cards are about to appear.
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '@/theme/tokens';
+import { Pulse } from './Pulse';
 
 interface Props {
   count?: number;
@@ -9,25 +10,12 @@ interface Props {
 }
 
 export function LoadingBlocks({ count = 3, height = 76 }: Props): ReactElement {
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
-      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: true });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity]);
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={[styles.blocks, { opacity }]}
-    >
+    <Pulse accessible role="progressbar" aria-label="Loading" style={styles.blocks}>
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={[styles.block, { height }]} />
       ))}
-    </Animated.View>
+    </Pulse>
   );
 }
 

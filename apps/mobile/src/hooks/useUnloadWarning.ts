@@ -1,2 +1,0 @@
-// A phone app has no page to close or reload; see the web twin.
-export const useUnloadWarning: (isActive: boolean) => void = () => {};
