@@ -7,6 +7,7 @@ export const LIMITS = {
   passwordMinLength: 8,
   passwordLength: 200,
   templateItems: 200,
+  templateItemLength: 500,
   photos: 5,
   photoLongSide: 2000,
   skipDays: 366,

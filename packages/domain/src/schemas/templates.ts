@@ -16,7 +16,7 @@ export const templateItems = z
   .array(
     z.object({
       id: itemId,
-      text: requiredText('Say what to check.', 500),
+      text: requiredText('Say what to check.', LIMITS.templateItemLength),
       order: z.int('Give the order as a whole number.').optional(),
     }),
     'Add at least one item.'
