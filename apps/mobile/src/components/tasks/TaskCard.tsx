@@ -78,7 +78,7 @@ export function TaskCard({
   );
 }
 
-function Standing({ task }: { task: Task }): ReactElement {
+export function Standing({ task }: { task: Task }): ReactElement {
   const today = useToday();
   const timeZone = useTimeZone();
   const attempts = useTable('task_attempts').where('task_id', task.id);

@@ -1,0 +1,102 @@
+// What Home shows beside the route: quick actions, two counts, and the user's open issues.
+import { expiryFlagOn, isOpenIssue, NEAR_EXPIRY_DAYS } from '@campus-safety/domain';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IssueCard } from '@/components/issues/IssueCard';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { useIsLoading } from '@/hooks/useRecords';
+import { useCurrentUser, useToday } from '@/hooks/useSession';
+import { useTableInView } from '@/hooks/useTableInView';
+import { newestFirst } from '@/lib/natural-order';
+import { spacing } from '@/theme/tokens';
+import { QuickActions } from './QuickActions';
+
+const ISSUES_AT_A_TIME = 5;
+
+export function AtAGlance(): ReactElement {
+  return (
+    <View style={styles.sections}>
+      <SectionHeader title="Quick actions" />
+      <QuickActions />
+      <ExpiryCounts />
+      <OwnIssues />
+    </View>
+  );
+}
+
+function ExpiryCounts(): ReactElement {
+  const containers = useTableInView('containers');
+  const today = useToday();
+  const isLoading = useIsLoading();
+  const counts = useMemo(() => {
+    if (isLoading) return undefined;
+    const flagOf = expiryFlagOn(today);
+    const tally = { near_expiry: 0, expired: 0 };
+    for (const container of containers.all()) {
+      const flag = flagOf(container);
+      if (flag) tally[flag] += 1;
+    }
+    return tally;
+  }, [containers, today, isLoading]);
+  return (
+    <Row gap="md">
+      <StatTile
+        icon="hourglass"
+        tone="amber"
+        value={counts?.near_expiry.toLocaleString('en-US') ?? '…'}
+        label={`Containers expiring within ${NEAR_EXPIRY_DAYS} days`}
+        onPress={() => router.navigate('/inventory?expiry=near_expiry')}
+      />
+      <StatTile
+        icon="flask"
+        tone="red"
+        value={counts?.expired.toLocaleString('en-US') ?? '…'}
+        label="Containers expired"
+        onPress={() => router.navigate('/inventory?expiry=expired')}
+      />
+    </Row>
+  );
+}
+
+function OwnIssues(): ReactElement {
+  const table = useTableInView('issues');
+  const userId = useCurrentUser().id;
+  const [shown, setShown] = useState(ISSUES_AT_A_TIME);
+  const issues = useMemo(() => {
+    const own = table
+      .all()
+      .filter(issue => issue.reporter_id === userId || issue.assignee_id === userId);
+    return newestFirst(own.filter(isOpenIssue), issue => issue.created_at);
+  }, [table, userId]);
+  return (
+    <>
+      <SectionHeader
+        title="Your open issues"
+        count={issues.length}
+        action={{ label: 'All issues', onPress: () => router.push('/issues') }}
+      />
+      {issues.slice(0, shown).map(issue => (
+        <IssueCard key={issue.id} issue={issue} />
+      ))}
+      {issues.length > shown && (
+        <Button
+          label="Show more issues"
+          variant="text"
+          onPress={() => setShown(shown + ISSUES_AT_A_TIME)}
+        />
+      )}
+      {issues.length === 0 && (
+        <Text variant="small" color="textSecondary">
+          Issues that you report or are assigned show here until they are resolved.
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ sections: { gap: spacing.md, paddingTop: spacing.md } });

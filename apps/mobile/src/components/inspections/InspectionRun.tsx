@@ -1,0 +1,160 @@
+// The run: a template's items in order, each answered with one tap.
+import {
+  isUnfinished,
+  labelOf,
+  unansweredItems,
+  type Inspection,
+  type ItemResult,
+} from '@campus-safety/domain';
+import { router } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RejectionNotice } from '@/components/sync/RejectionNotice';
+import { CouldNotDo, noteError } from '@/components/tasks/CouldNotDo';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useFailedLastTime } from '@/hooks/useFailedLastTime';
+import { usePlaceLabel } from '@/hooks/useNames';
+import { useRecord } from '@/hooks/useRecords';
+import { useReveal } from '@/hooks/useReveal';
+import { useRunResults, type ResultChange } from '@/hooks/useRunResults';
+import { deleteRecord, saveRecord, useAction } from '@/hooks/useSave';
+import { goBack } from '@/lib/navigation';
+import { sizes, spacing } from '@/theme/tokens';
+import { answeredLabel } from './run-labels';
+import { confirmDiscard, confirmFailsWithoutNote } from './run-questions';
+import { RunItem, type Prompt } from './RunItem';
+
+const hasWork = ({ answer, note, photo_ids }: ItemResult): boolean =>
+  answer !== null || !!note || photo_ids.length > 0;
+
+export function InspectionRun({ run }: { run: Inspection }): ReactElement {
+  // A run's items never change, but each save brings a new copy of them.
+  const [items] = useState(run.items);
+  const task = useRecord('tasks', run.task_id);
+  const place = usePlaceLabel(run);
+  const failedLastTime = useFailedLastTime(run);
+  const { results, change, failure, saveAgain } = useRunResults(run);
+  const { scrollRef, contentRef, register, reveal } = useReveal();
+  const [prompt, setPrompt] = useState<Prompt>();
+  const unanswered = unansweredItems(items, results);
+  const resultsByItem = new Map(results.map(result => [result.item_id, result]));
+
+  const onChange = useCallback(
+    (itemId: string, fields: ResultChange): void => {
+      const left = unansweredItems(items, change(itemId, fields));
+      if (!fields.answer) return;
+      // A Fail opens its note and its question about an issue, so the run stays with it.
+      if (fields.answer === 'fail') return void reveal(itemId);
+      const below = items.slice(items.findIndex(item => item.id === itemId));
+      const next = left.find(item => below.includes(item)) ?? left[0];
+      if (next) void reveal(next.id, itemId);
+    },
+    [items, change, reveal]
+  );
+
+  function ask(itemId: string, wants: Prompt['wants']): void {
+    setPrompt({ itemId, wants });
+    void reveal(itemId);
+  }
+
+  const [submit, isSubmitting] = useAction(async () => {
+    if (unanswered[0]) return ask(unanswered[0].id, 'answer');
+    const overlong = results.find(result => noteError(result.note ?? ''));
+    if (overlong) return ask(overlong.item_id, 'note');
+    const bare = results.filter(result => result.answer === 'fail' && !result.note?.trim());
+    if (bare[0] && !(await confirmFailsWithoutNote(bare.length))) {
+      return ask(bare[0].item_id, 'note');
+    }
+    await saveRecord('inspections', run.id, { results, submitted_at: new Date().toISOString() });
+  });
+
+  const [discard] = useAction(async () => {
+    if (!(await confirmDiscard())) return;
+    goBack();
+    await deleteRecord('inspections', run.id);
+  });
+
+  async function leaveUndone(): Promise<void> {
+    router.replace(`/tasks/${run.task_id}`);
+    if (!results.some(hasWork)) await deleteRecord('inspections', run.id);
+  }
+
+  return (
+    <DetailScreen
+      title={place || 'Inspection'}
+      subtitle={labelOf({ resource: 'inspections', record: run })}
+      actions={<IconButton icon="trash-outline" label="Discard draft" onPress={() => discard()} />}
+      scrollRef={scrollRef}
+      toolbar={
+        <>
+          <View style={styles.progress}>
+            <View style={styles.bar}>
+              <ProgressBar
+                label="Items answered"
+                value={items.length - unanswered.length}
+                total={items.length}
+              />
+            </View>
+            <Text variant="captionStrong" color="textSecondary">
+              {answeredLabel(items, results)}
+            </Text>
+          </View>
+          {!!failure && (
+            <Notice tone="red" title="Your last change isn’t saved" message={failure}>
+              <Button label="Try again" compact onPress={saveAgain} />
+            </Notice>
+          )}
+        </>
+      }
+      footer={
+        <Row>
+          {task && isUnfinished(task) && <CouldNotDo taskId={task.id} onRecorded={leaveUndone} />}
+          <Button
+            label="Submit"
+            blocked={unanswered.length > 0}
+            loading={isSubmitting}
+            onPress={() => submit()}
+            style={styles.submit}
+          />
+        </Row>
+      }
+    >
+      <View ref={contentRef} collapsable={false} style={styles.items}>
+        <RejectionNotice resource="inspections" id={run.id} />
+        {task && !isUnfinished(task) && (
+          <Notice
+            tone="amber"
+            title={task.status === 'done' ? 'This task is already done' : 'This task was cancelled'}
+            message="You can still submit. Your inspection is kept as an extra record."
+          />
+        )}
+        {items.map((item, index) => (
+          <RunItem
+            key={item.id}
+            runId={run.id}
+            item={item}
+            number={index + 1}
+            result={resultsByItem.get(item.id)}
+            lastFailure={failedLastTime.get(item.id)}
+            prompt={prompt?.itemId === item.id ? prompt : undefined}
+            onChange={onChange}
+            register={register}
+          />
+        ))}
+      </View>
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  bar: { flex: 1 },
+  items: { gap: spacing.md },
+  submit: { minHeight: sizes.field, flexGrow: 1, flexBasis: 150 },
+});

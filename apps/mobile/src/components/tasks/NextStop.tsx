@@ -1,0 +1,46 @@
+// The footer after a stop: where the route goes next, and the button that starts it.
+import type { Task } from '@campus-safety/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useDayRoute, useStartStop } from '@/hooks/useDayRoute';
+import { usePlaceLabel } from '@/hooks/useNames';
+import { stopAfter } from '@/lib/day-route';
+import { sizes } from '@/theme/tokens';
+import { TapGuard } from './TapGuard';
+
+export function NextStop({ after }: { after: Task | undefined }): ReactElement {
+  const next = stopAfter(useDayRoute(), after);
+  const place = usePlaceLabel(next ?? {});
+  // Replacing keeps finished stops out of the stack, so Back always leads to the list.
+  const [start, isStarting] = useStartStop('replace');
+  return (
+    <TapGuard>
+      <Text variant="label" color="textSecondary" centered numberOfLines={2}>
+        {next
+          ? [place, next.title].filter(Boolean).join(' — ')
+          : 'No more stops on your route today.'}
+      </Text>
+      {next ? (
+        <Button
+          label="Next stop"
+          icon="arrow-forward"
+          loading={isStarting}
+          onPress={() => start(next)}
+          style={styles.gloved}
+        />
+      ) : (
+        <Button
+          label="Go to Home"
+          icon="home"
+          onPress={() => router.dismissTo('/')}
+          style={styles.gloved}
+        />
+      )}
+    </TapGuard>
+  );
+}
+
+const styles = StyleSheet.create({ gloved: { minHeight: sizes.field } });
