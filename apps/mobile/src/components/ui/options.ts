@@ -20,15 +20,26 @@ export function toggled<Value>(values: readonly Value[], value: Value): Value[] 
   return values.includes(value) ? values.filter(each => each !== value) : [...values, value];
 }
 
+/** Adds the keys, or removes them if every one is there. */
+export function toggledAll(chosen: Iterable<string>, keys: readonly string[]): Set<string> {
+  const next = new Set(chosen);
+  const hasAll = keys.every(key => next.has(key));
+  for (const key of keys) next[hasAll ? 'delete' : 'add'](key);
+  return next;
+}
+
+export const searchWords = (query: string): string[] =>
+  query
+    .toLowerCase()
+    .split(/[\s,]+/)
+    .filter(Boolean);
+
 /** The options that hold every word of the query, in any order and case. */
 export function matchingOptions<Value extends string>(
   options: readonly Option<Value>[],
   query: string
 ): readonly Option<Value>[] {
-  const words = query
-    .toLowerCase()
-    .split(/[\s,]+/)
-    .filter(Boolean);
+  const words = searchWords(query);
   if (words.length === 0) return options;
   return options.filter(({ label, description = '' }) => {
     const text = `${label} ${description}`.toLowerCase();

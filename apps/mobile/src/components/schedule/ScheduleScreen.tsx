@@ -1,0 +1,116 @@
+// The Schedule: a week of work under its strip, with the team beside it on a desktop.
+import { isManager } from '@campus-safety/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { useAgenda } from '@/hooks/useAgenda';
+import { useSelection } from '@/hooks/useSelection';
+import { useCurrentUser, useToday } from '@/hooks/useSession';
+import { startingFilters } from '@/lib/schedule/filters';
+import { spacing } from '@/theme/tokens';
+import { AgendaEnd } from './AgendaEnd';
+import { AgendaList } from './AgendaList';
+import { ExportSheet } from './ExportSheet';
+import { FilterBar } from './FilterBar';
+import { InactiveNotices } from './InactiveNotices';
+import { OlderTasksNotice } from './OlderTasksNotice';
+import { PeopleChips, PeopleRows } from './People';
+import { SelectionBar } from './SelectionBar';
+import { WeekStrip } from './WeekStrip';
+
+const TWO_COLUMNS_FROM = 900;
+
+export function ScheduleScreen({ firstDate }: { firstDate?: string }): ReactElement {
+  const user = useCurrentUser();
+  const today = useToday();
+  const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM;
+  // No date means today, whichever day that has become.
+  const [chosenDate, setChosenDate] = useState(firstDate === today ? undefined : firstDate);
+  const [filters, setFilters] = useState(() => startingFilters(user));
+  const [query, setQuery] = useState('');
+  const [isExporting, setExporting] = useState(false);
+  const date = chosenDate ?? today;
+  const agenda = useAgenda(date, filters, query);
+  const selection = useSelection(agenda.sections);
+  const manages = isManager(user);
+
+  const goTo = (day: string): void => setChosenDate(day === today ? undefined : day);
+  const clearFilters = (): void => {
+    setFilters(startingFilters(user));
+    setQuery('');
+  };
+  const people = {
+    loads: agenda.loads,
+    personId: filters.personId,
+    onSelect: (personId: string | null) => setFilters({ ...filters, personId }),
+  };
+  const strip = (
+    <WeekStrip date={date} week={agenda.week} counts={agenda.dayCounts} onSelect={goTo} />
+  );
+  const filterBar = <FilterBar {...{ filters, query }} onFilter={setFilters} onSearch={setQuery} />;
+  const actions = manages && (
+    <>
+      <IconButton icon="download-outline" label="Export" onPress={() => setExporting(true)} />
+      <IconButton
+        icon="add"
+        label="New task"
+        variant="primary"
+        onPress={() => router.push('/task-form')}
+      />
+    </>
+  );
+  const list = (
+    <AgendaList
+      view={JSON.stringify([date, filters])}
+      sections={agenda.sections}
+      selection={manages ? selection : undefined}
+      hideAssignee={filters.personId === user.id}
+      header={
+        <>
+          <View style={styles.controls}>
+            {filterBar}
+            {!isWide && <PeopleChips {...people} />}
+          </View>
+          {manages && <InactiveNotices tasks={agenda.tasks} />}
+          <OlderTasksNotice date={date} buildingId={filters.buildingId} />
+        </>
+      }
+      end={<AgendaEnd {...{ agenda, date, filters, query, goTo, clearFilters }} />}
+    />
+  );
+
+  return (
+    <ListScreen
+      title="Schedule"
+      wide={isWide}
+      actions={actions}
+      toolbar={!isWide && strip}
+      footer={selection.keys && <SelectionBar selection={selection} isWide={isWide} />}
+    >
+      <View style={styles.columns}>
+        {isWide && (
+          <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+            <Card style={styles.strip}>{strip}</Card>
+            <PeopleRows {...people} />
+          </ScrollView>
+        )}
+        <View style={styles.list}>{list}</View>
+      </View>
+      {isExporting && (
+        <ExportSheet buildingId={filters.buildingId} onClose={() => setExporting(false)} />
+      )}
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  side: { width: 400, flexGrow: 0 },
+  sideContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  strip: { padding: spacing.md },
+  list: { flex: 1 },
+  controls: { gap: spacing.xs },
+});

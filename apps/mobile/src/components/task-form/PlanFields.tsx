@@ -1,0 +1,57 @@
+// Who does a task, when, and how often, with the dates that follow.
+import { repeatDates, skipCovering, type Skip } from '@campus-safety/domain';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateField } from '@/components/form/DateField';
+import { PickerField } from '@/components/form/PickerField';
+import { usePeopleOptions } from '@/hooks/useNames';
+import { useToday } from '@/hooks/useSession';
+import { formatDay } from '@/lib/format';
+import { optionsOf, REPEAT_LABELS } from '@/lib/labels';
+import type { TaskForm } from './task-form';
+
+const DATES_PREVIEWED = 4;
+
+interface Props {
+  form: TaskForm;
+  /** The assignee when the form opened, who is offered even if inactive. */
+  assigneeId?: string;
+  /** The date that repeats count from, when it isn't the due date. */
+  repeatsFrom?: string;
+  skips?: readonly Skip[];
+}
+
+export function PlanFields({ form, assigneeId, repeatsFrom, skips = [] }: Props): ReactElement {
+  const { control } = form;
+  const today = useToday();
+  const [dueDate, repeat = 'none'] = useWatch({ control, name: ['due_date', 'repeat'] });
+  const coming: string[] = [];
+  for (const date of repeatDates(repeatsFrom ?? dueDate, repeat)) {
+    if (!skipCovering(skips, date)) coming.push(formatDay(date, today));
+    if (coming.length === DATES_PREVIEWED) break;
+  }
+  return (
+    <>
+      <PickerField
+        control={control}
+        name="assignee_id"
+        label="Assignee"
+        options={usePeopleOptions(assigneeId)}
+      />
+      <DateField
+        control={control}
+        name="due_date"
+        label="Due date"
+        hint={dueDate < today ? 'This date has passed, so the task is overdue.' : undefined}
+      />
+      <ChoiceField
+        control={control}
+        name="repeat"
+        label="Repeat"
+        hint={coming.length > 0 ? `Then ${coming.join(' · ')} and so on.` : undefined}
+        options={optionsOf(REPEAT_LABELS)}
+      />
+    </>
+  );
+}
