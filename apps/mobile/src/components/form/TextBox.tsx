@@ -28,6 +28,7 @@ export interface TextBoxOptions extends Pick<
   TextInputProps,
   | 'placeholder'
   | 'autoFocus'
+  | 'blurOnSubmit'
   | 'autoCapitalize'
   | 'editable'
   | 'enterKeyHint'

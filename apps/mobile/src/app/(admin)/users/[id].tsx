@@ -1,0 +1,2 @@
+// One user.
+export { UserScreen as default } from '@/components/users/UserScreen';

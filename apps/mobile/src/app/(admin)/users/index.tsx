@@ -1,0 +1,2 @@
+// Users.
+export { UsersScreen as default } from '@/components/users/UsersScreen';

@@ -1,0 +1,2 @@
+// Invite a user.
+export { InviteScreen as default } from '@/components/users/InviteScreen';

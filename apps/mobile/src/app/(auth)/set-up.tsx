@@ -1,0 +1,2 @@
+// Create an institution.
+export { SetUpScreen as default } from '@/components/account/SetUpScreen';

@@ -1,0 +1,2 @@
+// More.
+export { MoreScreen as default } from '@/components/account/MoreScreen';

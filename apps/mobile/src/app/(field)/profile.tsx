@@ -1,0 +1,2 @@
+// Profile.
+export { ProfileScreen as default } from '@/components/account/ProfileScreen';

@@ -1,0 +1,2 @@
+// A building and its rooms.
+export { BuildingScreen as default } from '@/components/locations/BuildingScreen';

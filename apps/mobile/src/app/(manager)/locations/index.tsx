@@ -1,0 +1,2 @@
+// Locations.
+export { LocationsScreen as default } from '@/components/locations/LocationsScreen';

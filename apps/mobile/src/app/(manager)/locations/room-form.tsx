@@ -1,0 +1,2 @@
+// Edit the room that `id` names.
+export { RoomFormScreen as default } from '@/components/locations/RoomFormScreen';

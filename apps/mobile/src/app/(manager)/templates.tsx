@@ -1,0 +1,2 @@
+// Templates.
+export { TemplatesScreen as default } from '@/components/templates/TemplatesScreen';

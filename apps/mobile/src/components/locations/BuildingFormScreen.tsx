@@ -1,0 +1,90 @@
+// Adds or edits a building.
+import { buildingFields, type Building } from '@campus-safety/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { TextField } from '@/components/form/TextField';
+import { WithRecord } from '@/components/records/WithRecord';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { saveRecord, useNewId, useSubmit } from '@/hooks/useSave';
+import { changedFields } from '@/lib/changed-fields';
+import { showToast } from '@/store/feedback.store';
+
+const resolver = zodResolver(buildingFields);
+
+export function BuildingFormScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  if (!id) return <BuildingForm />;
+  return (
+    <WithRecord resource="buildings" id={id} title="Edit building">
+      {building => <BuildingForm building={building} />}
+    </WithRecord>
+  );
+}
+
+function BuildingForm({ building }: { building?: Building }): ReactElement {
+  const [opened] = useState(building);
+  const newId = useNewId();
+  const form = useForm({
+    resolver,
+    defaultValues: {
+      name: opened?.name ?? '',
+      code: opened?.code ?? '',
+      lat: String(opened?.lat ?? ''),
+      lng: String(opened?.lng ?? ''),
+    },
+  });
+  const { control } = form;
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const [save, isSaving] = useSubmit(form, async values => {
+    await saveRecord('buildings', opened?.id ?? newId, changedFields(opened, values));
+    showToast('Building saved');
+    leave(opened ? undefined : () => router.replace(`/locations/${newId}`));
+  });
+
+  return (
+    <DetailScreen
+      title={opened ? 'Edit building' : 'New building'}
+      footer={<Button label="Save" loading={isSaving} onPress={save} />}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        onSubmitEditing={save}
+      />
+      <TextField
+        control={control}
+        name="code"
+        kind="code"
+        label="Code"
+        autoCapitalize="characters"
+        hint="The short form on signs and timetables, such as SCI."
+        onSubmitEditing={save}
+      />
+      <TextField
+        control={control}
+        name="lat"
+        kind="signed"
+        label="Latitude"
+        placeholder="41.7897"
+        optional
+        onSubmitEditing={save}
+      />
+      <TextField
+        control={control}
+        name="lng"
+        kind="signed"
+        label="Longitude"
+        placeholder="-87.5997"
+        hint="With coordinates, its safety assets can be sorted by distance."
+        optional
+        onSubmitEditing={save}
+      />
+    </DetailScreen>
+  );
+}
