@@ -1,5 +1,6 @@
 // The root of the app.
 import type { ReactElement } from 'react';
+import { PushListener } from '@/components/push/PushListener';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 import { SessionGate } from '@/components/shell/SessionGate';
@@ -9,6 +10,7 @@ export default function RootLayout(): ReactElement {
     <AppProviders>
       <SessionGate>
         <ScreenStack />
+        <PushListener />
       </SessionGate>
     </AppProviders>
   );

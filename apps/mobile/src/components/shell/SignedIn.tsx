@@ -2,6 +2,7 @@
 import type { User } from '@campus-safety/domain';
 import { Redirect } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { CriticalIssueBanner } from '@/components/push/CriticalIssueBanner';
 import { FirstSync } from '@/components/sync/FirstSync';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { BannerSlot } from '@/components/ui/BannerSlot';
@@ -9,7 +10,12 @@ import { SessionContext } from '@/hooks/useSession';
 import { useAuthStore } from '@/store/auth.store';
 import { useRecordsStore } from '@/store/records.store';
 
-const BANNER = <SyncBanner />;
+const BANNER = (
+  <>
+    <CriticalIssueBanner />
+    <SyncBanner />
+  </>
+);
 
 interface Props {
   /** Anyone else is sent to Home. */

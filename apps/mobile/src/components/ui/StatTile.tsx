@@ -1,6 +1,6 @@
 // A figure with its icon and label. In a Row, tiles share the width two or three abreast.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing, type Tone } from '@/theme/tokens';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -16,6 +16,7 @@ interface Props {
   /** Centred and three abreast, as on the manager's screens. */
   compact?: boolean;
   onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function StatTile({
@@ -26,12 +27,13 @@ export function StatTile({
   tone,
   compact,
   onPress,
+  style,
 }: Props): ReactElement {
   return (
     <Card
       onPress={onPress}
       accessibilityLabel={[`${label}: ${value}`, caption].filter(Boolean).join(', ')}
-      style={compact ? styles.compact : styles.tile}
+      style={[compact ? styles.compact : styles.tile, style]}
     >
       {icon && <IconTile icon={icon} tone={tone} size={36} round={compact} />}
       <View style={styles.words}>

@@ -1,0 +1,2 @@
+// Overview.
+export { OverviewScreen as default } from '@/components/overview/OverviewScreen';

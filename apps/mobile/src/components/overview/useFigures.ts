@@ -1,0 +1,31 @@
+// Overview's figures from the device's records, and the way to the list behind each.
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useIsLoading, useTable } from '@/hooks/useRecords';
+import { useTimeZone, useToday } from '@/hooks/useSession';
+import { figuresOf, type Figures } from './figures';
+
+export type FigureName = 'issues' | 'incidents' | 'completion' | 'overdue' | 'containers';
+
+/** `of` is the severity, person or expiry flag that the figure is for. */
+export const openFigure = (figure: FigureName, of?: string): void =>
+  router.push(`/overview/${figure}${of ? `?of=${of}` : ''}`);
+
+/** Null while records are still arriving, when any figure would be too low. */
+export function useFigures(): Figures | null {
+  const issues = useTable('issues');
+  const incidents = useTable('incidents');
+  const tasks = useTable('tasks');
+  const inspections = useTable('inspections');
+  const containers = useTable('containers');
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const isLoading = useIsLoading();
+  return useMemo(
+    () =>
+      isLoading
+        ? null
+        : figuresOf({ issues, incidents, tasks, inspections, containers }, today, timeZone),
+    [isLoading, issues, incidents, tasks, inspections, containers, today, timeZone]
+  );
+}
