@@ -1,6 +1,5 @@
 // The Schedule's sections and counts. Each step is redone only when what it reads changes.
-import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import {
   countsByDay,
   inOrder,
@@ -13,6 +12,7 @@ import { entriesAround, weekOf } from '@/lib/schedule/entries';
 import { matchingEntries, type Filters } from '@/lib/schedule/filters';
 import { useTable, type Table } from './useRecords';
 import { useToday } from './useSession';
+import { useTableInView } from './useTableInView';
 
 export interface Agenda {
   tasks: Table<'tasks'>;
@@ -24,17 +24,9 @@ export interface Agenda {
   nextDate: string | undefined;
 }
 
-/** Stands still under another screen, where a run would otherwise rebuild the week at each stop. */
-function useShownTasks(): Table<'tasks'> {
-  const tasks = useTable('tasks');
-  const [shown, setShown] = useState(tasks);
-  if (useIsFocused() && shown !== tasks) setShown(tasks);
-  return shown;
-}
-
 export function useAgenda(date: string, filters: Filters, typedQuery: string): Agenda {
   const today = useToday();
-  const tasks = useShownTasks();
+  const tasks = useTableInView('tasks');
   const buildings = useTable('buildings');
   const rooms = useTable('rooms');
   const users = useTable('users');
