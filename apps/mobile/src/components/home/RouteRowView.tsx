@@ -1,17 +1,14 @@
 // One row of the route on Home.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TaskCard } from '@/components/tasks/TaskCard';
-import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useRecord } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useSession';
-import type { Stop } from '@/lib/day-route';
 import { colors, spacing } from '@/theme/tokens';
 import type { RouteRow } from './route-rows';
 import { RunCard } from './RunCard';
+import { StopCard } from './StopCard';
 
 export function RouteRowView({ row }: { row: RouteRow }): ReactElement {
   switch (row.kind) {
@@ -35,19 +32,6 @@ function BuildingHeading({ id }: { id: string | null }): ReactElement {
         {building?.name ?? 'No set place'}
       </Text>
     </View>
-  );
-}
-
-function StopCard({ stop: { task, passedOver } }: { stop: Stop }): ReactElement {
-  const today = useToday();
-  return (
-    <TaskCard
-      task={task}
-      hideBuilding
-      hideAssignee
-      hideDate={task.due_date === today}
-      badges={passedOver === 'repeat' && <Badge label="Repeat of one just done" icon="repeat" />}
-    />
   );
 }
 

@@ -26,7 +26,10 @@ function byBuilding(title: string, tone: Tone, stops: readonly Stop[]): RouteRow
 }
 
 export function routeRows({ runs, stops }: DayRoute, today: string): RouteRow[] {
-  const waiting = stops.filter(stop => !stop.isRunning);
+  const notBegun = stops.filter(stop => !stop.isRunning);
+  // These go last, or each stop of a series that is behind would seem to come straight back.
+  const repeats = notBegun.filter(stop => stop.passedOver === 'repeat');
+  const waiting = notBegun.filter(stop => stop.passedOver !== 'repeat');
   const overdue = waiting.filter(stop => stop.task.due_date < today);
   const dueToday = waiting.filter(stop => stop.task.due_date === today);
   return [
@@ -34,5 +37,6 @@ export function routeRows({ runs, stops }: DayRoute, today: string): RouteRow[] 
     ...runs.map((run): RouteRow => ({ kind: 'run', key: run.id, run })),
     ...byBuilding('Overdue', 'red', overdue),
     ...byBuilding('Today', 'teal', dueToday),
+    ...byBuilding('Just done, and due again', 'grey', repeats),
   ];
 }

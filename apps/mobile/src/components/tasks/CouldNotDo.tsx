@@ -1,5 +1,5 @@
 // "Couldn't do it": one tap for the reason, with an optional note. The task stays due.
-import { LIMITS, type AttemptReason } from '@campus-safety/domain';
+import type { AttemptReason } from '@campus-safety/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,14 +10,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { saveRecord, useAction } from '@/hooks/useSave';
 import { ATTEMPT_REASON_LABELS, optionsOf } from '@/lib/labels';
+import { noteError } from '@/lib/note-error';
 import { sizes } from '@/theme/tokens';
+import { TapGuard } from './TapGuard';
 
 const REASONS = optionsOf(ATTEMPT_REASON_LABELS);
-
-export const noteError = (note: string): string | undefined =>
-  note.trim().length > LIMITS.noteLength
-    ? `Use at most ${LIMITS.noteLength} characters.`
-    : undefined;
 
 interface Props {
   taskId: string;
@@ -53,18 +50,20 @@ export function CouldNotDo({ taskId, onRecorded }: Props): ReactElement {
         <Text variant="small" color="textSecondary">
           Tap a reason to save. The task stays due, and your manager sees that you tried.
         </Text>
-        <Row gap="md">
-          {REASONS.map(({ value, label, icon }) => (
-            <Button
-              key={value}
-              label={label}
-              icon={icon}
-              variant="secondary"
-              onPress={() => record(value)}
-              style={[styles.gloved, styles.reason]}
-            />
-          ))}
-        </Row>
+        <TapGuard>
+          <Row gap="md">
+            {REASONS.map(({ value, label, icon }) => (
+              <Button
+                key={value}
+                label={label}
+                icon={icon}
+                variant="secondary"
+                onPress={() => record(value)}
+                style={[styles.gloved, styles.reason]}
+              />
+            ))}
+          </Row>
+        </TapGuard>
       </Sheet>
     </>
   );

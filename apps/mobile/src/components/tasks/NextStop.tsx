@@ -2,7 +2,7 @@
 import type { Task } from '@campus-safety/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useDayRoute, useStartStop } from '@/hooks/useDayRoute';
@@ -18,11 +18,16 @@ export function NextStop({ after }: { after: Task | undefined }): ReactElement {
   const [start, isStarting] = useStartStop('replace');
   return (
     <TapGuard>
-      <Text variant="label" color="textSecondary" centered numberOfLines={2}>
-        {next
-          ? [place, next.title].filter(Boolean).join(' — ')
-          : 'No more stops on your route today.'}
-      </Text>
+      <View>
+        {!!place && (
+          <Text variant="rowTitle" centered>
+            {place}
+          </Text>
+        )}
+        <Text variant="caption" color="textSecondary" centered numberOfLines={1}>
+          {next?.title ?? 'No more stops on your route today.'}
+        </Text>
+      </View>
       {next ? (
         <Button
           label="Next stop"

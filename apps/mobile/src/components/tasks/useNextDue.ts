@@ -9,6 +9,6 @@ export function useNextDue(seriesId: string | null): { next: Task | undefined; m
   const today = useToday();
   const [next] = useTableInView('tasks').where('open_series_id', seriesId);
   if (!next) return { next, message: 'It doesn’t repeat.' };
-  const behind = next.due_date < today ? ' This series is behind; a manager can catch it up.' : '';
+  const behind = next.due_date < today ? '\nThis series is behind.' : '';
   return { next, message: `Next due ${formatDay(next.due_date, today)}.${behind}` };
 }
