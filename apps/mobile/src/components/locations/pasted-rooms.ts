@@ -29,6 +29,8 @@ const FLOOR_HEADING = /^(floors?|level|floor[ _]?(number|no\.?|#)):?$/i;
 const NUMBERED = /^(room |rm\.? )?[a-z]{0,3}[- ]?\d/i;
 /** "101, 102" may be two rooms, or a room and its floor. */
 const LISTED = /[;|]|^\S*\d\S* ?,|, ?\S*\d\S*(,|$)/;
+/** A line without a letter or digit is a rule or a stray mark. */
+const WORDED = /[\p{L}\p{N}]/u;
 const roomSchema = roomFields.omit({ building_id: true });
 
 const tidy = (cell: string): string =>
@@ -93,7 +95,7 @@ function readLines(pasted: string): Line[] {
   }
   return data
     .map((cells, index) => ({ number: index + 1, cells: cells.map(tidy) }))
-    .filter(({ cells }) => cells.some(Boolean));
+    .filter(({ cells }) => cells.some(cell => WORDED.test(cell)));
 }
 
 function readRoom(
@@ -118,6 +120,9 @@ function readRoom(
       number,
       `“${name.slice(0, 40)}” may be a list. Put each room on its own line, and its floor after a tab.`
     );
+  }
+  if (FLOOR_HEADING.test(name)) {
+    throw new LineProblem(number, 'this heads a column of floors. Copy the rooms with it.');
   }
   const room = roomSchema.safeParse({ name, floor: floor || usualFloor });
   if (!room.success) throw new LineProblem(number, room.error.issues[0]?.message ?? '');
