@@ -6,6 +6,15 @@ import { goBack } from '@/lib/navigation';
 import { confirm } from '@/store/feedback.store';
 import { useBrowserLeaveGuard } from './useBrowserLeaveGuard';
 
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+
 /** Returns `leave`, which navigates (back, by default) without asking: call it after a save. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): (navigate?: () => void) => void {
   const navigation = useNavigation();
@@ -13,16 +22,7 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): (navigate?: () => voi
   useBrowserLeaveGuard(hasUnsavedChanges);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const mayLeave =
-      isSaved.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return useCallback((navigate = goBack) => {

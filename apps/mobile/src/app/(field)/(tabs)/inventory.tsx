@@ -1,0 +1,2 @@
+// The Inventory tab.
+export { Inventory as default } from '@/components/inventory/Inventory';

@@ -1,0 +1,2 @@
+// The Assets tab.
+export { AssetList as default } from '@/components/assets/AssetList';

@@ -1,0 +1,2 @@
+// Reports an incident.
+export { IncidentForm as default } from '@/components/incidents/IncidentForm';

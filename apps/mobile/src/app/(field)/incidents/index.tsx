@@ -1,0 +1,2 @@
+// The list of incidents.
+export { IncidentList as default } from '@/components/incidents/IncidentList';

@@ -1,0 +1,2 @@
+// The list of issues.
+export { IssueList as default } from '@/components/issues/IssueList';

@@ -1,0 +1,2 @@
+// Report: an issue or an incident.
+export { ReportChoice as default } from '@/components/records/ReportChoice';

@@ -1,0 +1,58 @@
+// The inventory's search and filters, and the containers that pass them.
+import { expiryFlagOn, type ExpiryFlag } from '@campus-safety/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { containerSearch, type Found } from '@/lib/container-search';
+import { useTable } from './useRecords';
+import { useToday } from './useSession';
+
+export interface InventoryFilters {
+  query: string;
+  /** Null is every container that is not disposed of. */
+  standing: ExpiryFlag | 'disposed' | null;
+  roomId: string | null;
+  /** A container passes with any of them. */
+  hazards: string[];
+}
+
+export const NO_FILTERS: InventoryFilters = {
+  query: '',
+  standing: null,
+  roomId: null,
+  hazards: [],
+};
+
+/** A link's `?expiry=` replaces every filter, so the list holds exactly what the link counted. */
+export function useInventoryFilters(): [InventoryFilters, (to: Partial<InventoryFilters>) => void] {
+  const { expiry } = useLocalSearchParams<{ expiry?: string }>();
+  const [own, setOwn] = useState(NO_FILTERS);
+  const isLinked = expiry === 'near_expiry' || expiry === 'expired';
+  const filters: InventoryFilters = isLinked ? { ...NO_FILTERS, standing: expiry } : own;
+  const change = (changes: Partial<InventoryFilters>): void => {
+    setOwn({ ...filters, ...changes });
+    if (isLinked) router.setParams({ expiry: undefined });
+  };
+  return [filters, change];
+}
+
+export function useInventory({ query, standing, roomId, hazards }: InventoryFilters): Found {
+  const table = useTable('containers');
+  const today = useToday();
+  const search = useMemo(() => {
+    const flagOf = expiryFlagOn(today);
+    const status = standing === 'disposed' ? 'disposed' : 'active';
+    const flag = standing === 'disposed' ? null : standing;
+    const passing = table
+      .all()
+      .filter(
+        container =>
+          container.status === status &&
+          (flag === null || flagOf(container) === flag) &&
+          (roomId === null || container.room_id === roomId) &&
+          (hazards.length === 0 || container.hazard_classes.some(each => hazards.includes(each)))
+      );
+    return containerSearch(passing);
+  }, [table, today, standing, roomId, hazards]);
+  const settledQuery = useDeferredValue(query);
+  return useMemo(() => search(settledQuery), [search, settledQuery]);
+}

@@ -1,0 +1,101 @@
+// Finds containers by chemical name or CAS number. A campus has far fewer of those than containers.
+import { normaliseCas, type Container } from '@campus-safety/domain';
+import Fuse from 'fuse.js';
+import { compareText, naturalKey, sortedBy } from './natural-order';
+
+/** A distinct name, in lower case, or CAS number, and the containers that bear it. */
+interface Term {
+  text: string;
+  containers: Container[];
+}
+
+export interface Found {
+  containers: readonly Container[];
+  /** Nothing matched as typed, and these are spelt much the same. */
+  isApproximate: boolean;
+}
+
+/** Fuse is too slow on a phone for every name, so it ranks only this many likely ones. */
+const MOST_FUZZY_CANDIDATES = 150;
+/** Fuse takes longer patterns in several passes. */
+const LONGEST_FUZZY_QUERY = 32;
+const FUZZY = { keys: ['text'], threshold: 0.34, ignoreLocation: true };
+
+function termsOf(
+  containers: readonly Container[],
+  textOf: (of: Container) => string | null
+): Term[] {
+  const terms = new Map<string, Term>();
+  for (const container of containers) {
+    const text = textOf(container);
+    if (text !== null && !terms.get(text)?.containers.push(container)) {
+      terms.set(text, { text, containers: [container] });
+    }
+  }
+  return [...terms.values()];
+}
+
+function containersOf(terms: readonly Term[]): Container[] {
+  const containers: Container[] = [];
+  for (const term of terms) for (const container of term.containers) containers.push(container);
+  return containers;
+}
+
+/** The terms that hold every word: the exact one, those that start with the query, then the rest. */
+function plainMatches(terms: readonly Term[], query: string): Term[] {
+  const words = query.split(' ');
+  const matches = terms.filter(({ text }) => words.every(word => text.includes(word)));
+  return [
+    ...matches.filter(({ text }) => text === query),
+    ...matches.filter(({ text }) => text !== query && text.startsWith(query)),
+    ...matches.filter(({ text }) => !text.startsWith(query)),
+  ];
+}
+
+function fuzzyMatches(terms: readonly Term[], query: string): Term[] {
+  const pairs = [...query].slice(1).map((letter, index) => query[index] + letter);
+  const candidates: { term: Term; shared: number }[] = [];
+  for (const term of terms) {
+    let shared = 0;
+    for (const pair of pairs) if (term.text.includes(pair)) shared += 1;
+    if (shared * 3 >= pairs.length) candidates.push({ term, shared });
+  }
+  const likeliest = candidates
+    .sort((a, b) => b.shared - a.shared || a.term.text.length - b.term.text.length)
+    .slice(0, MOST_FUZZY_CANDIDATES)
+    .map(({ term }) => term);
+  return new Fuse(likeliest, FUZZY).search(query).map(({ item }) => item);
+}
+
+const NEVER_EXPIRES = '9999';
+
+const soonestExpiry = (a: Container, b: Container): number =>
+  compareText(a.expiry_date ?? NEVER_EXPIRES, b.expiry_date ?? NEVER_EXPIRES) ||
+  compareText(a.id, b.id);
+
+/** Indexes the containers once. A blank query gives them all, by name and then by expiry. */
+export function containerSearch(containers: readonly Container[]): (typed: string) => Found {
+  const names = sortedBy(
+    termsOf(containers, container => container.chemical_name.toLowerCase()),
+    term => naturalKey(term.text)
+  );
+  for (const name of names) name.containers.sort(soonestExpiry);
+  const all = containersOf(names);
+  let numbers: Term[] | undefined;
+
+  return typed => {
+    const query = typed.trim().toLowerCase().replace(/\s+/g, ' ');
+    if (query === '') return { containers: all, isApproximate: false };
+    const byName = containersOf(plainMatches(names, query));
+    const cas = normaliseCas(query).replace(/^(\d{2,7})(\d{2})(\d)$/, '$1-$2-$3');
+    const isNumber = /^\d[\d-]*$/.test(cas);
+    if (isNumber) numbers ??= termsOf(all, container => container.cas);
+    const terms = (isNumber && numbers) || names;
+    const plain = isNumber
+      ? [...new Set([...containersOf(plainMatches(terms, cas)), ...byName])]
+      : byName;
+    if (plain.length > 0) return { containers: plain, isApproximate: false };
+    const close = fuzzyMatches(terms, (isNumber ? cas : query).slice(0, LONGEST_FUZZY_QUERY));
+    return { containers: containersOf(close), isApproximate: true };
+  };
+}
