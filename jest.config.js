@@ -3,7 +3,9 @@ const nodeProject = (displayName, root) => ({
   displayName,
   roots: [`<rootDir>/${root}`],
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // Published only as ES modules, which Node can require and Jest cannot.
+  transformIgnorePatterns: ['/node_modules/(?!(content-disposition|cookie)/)'],
 });
 
 module.exports = {

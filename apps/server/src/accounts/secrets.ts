@@ -1,0 +1,28 @@
+// Passwords and tokens. The database holds only their hashes.
+import { createHash, randomBytes } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+
+export function newToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+export function digest(content: string | Buffer): string {
+  return createHash('sha256').update(content).digest('base64url');
+}
+
+// Keyboards differ in how they compose accents, and the same password must work on each.
+const asTyped = (password: string): string => password.normalize('NFKC');
+
+export function hashPassword(password: string): Promise<string> {
+  return hash(asTyped(password));
+}
+
+/** Takes as long without a hash as with one, so that timing does not reveal who has an account. */
+export async function passwordMatches(
+  passwordHash: string | null | undefined,
+  password: string
+): Promise<boolean> {
+  if (passwordHash) return verify(passwordHash, asTyped(password));
+  await hashPassword(password);
+  return false;
+}

@@ -1,0 +1,77 @@
+// The embedded database: one SQLite file, synced to disk at every commit.
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+  SqliteAdapter,
+  SqliteDialect,
+  type SqliteDialectConfig,
+  SqliteDriver,
+} from 'kysely';
+import type { Engine } from './engine';
+
+export const IN_MEMORY = ':memory:';
+
+const MAX_CACHED_STATEMENTS = 500;
+
+class ImmediateDriver extends SqliteDriver {
+  // A plain BEGIN fails as locked, without waiting, when another process writes first.
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class AtomicMigrationsAdapter extends SqliteAdapter {
+  // Kysely assumes otherwise, which would let a crash leave half a migration behind.
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class DurableSqliteDialect extends SqliteDialect {
+  constructor(private readonly config: SqliteDialectConfig) {
+    super(config);
+  }
+
+  override createDriver(): Driver {
+    return new ImmediateDriver(this.config);
+  }
+
+  override createAdapter(): SqliteAdapter {
+    return new AtomicMigrationsAdapter();
+  }
+}
+
+function cacheStatements(connection: Sqlite.Database): void {
+  const prepare = connection.prepare.bind(connection);
+  const cache = new Map<string, Sqlite.Statement>();
+  connection.prepare = ((text: string) => {
+    let prepared = cache.get(text);
+    if (!prepared) {
+      if (cache.size >= MAX_CACHED_STATEMENTS) cache.clear();
+      prepared = prepare(text.replace(/\$\d+/g, '?'));
+      cache.set(text, prepared);
+    }
+    return prepared;
+  }) as typeof connection.prepare;
+}
+
+export function openSqlite(file: string, onAnnouncement: (institutionId: string) => void): Engine {
+  if (file !== IN_MEMORY) mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  const connection = new Sqlite(file, { timeout: 15_000 });
+  connection.pragma('journal_mode = WAL');
+  // In WAL mode the default skips the sync, and a power cut would lose acknowledged writes.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  connection.pragma('temp_store = MEMORY');
+  cacheStatements(connection);
+  return {
+    kind: 'sqlite',
+    dialect: new DurableSqliteDialect({ database: connection }),
+    announce: async (_sql, institutionId) => onAnnouncement(institutionId),
+    close: async () => void connection.close(),
+  };
+}

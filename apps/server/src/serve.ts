@@ -1,0 +1,83 @@
+// Runs the server as a process: listens, says where, and stops cleanly on a signal.
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { createSetUpLink } from './accounts/links';
+import { buildApp } from './app';
+import { type Database, openDatabase } from './database/database';
+import { sweepExpired } from './database/sweep';
+import { HOUR_MS } from './limits';
+import { OperatorError, publicUrlOf, type Settings } from './settings';
+import { WEB_BUILD } from './web-build';
+
+const STOP_SIGNALS = ['SIGTERM', 'SIGINT'] as const;
+const STOP_GRACE_MS = 10_000;
+
+export interface ServeOptions {
+  /** The folder of the web build. */
+  webRoot?: string;
+}
+
+export interface RunningServer {
+  url: string;
+  database: Database;
+  stop(): Promise<void>;
+}
+
+async function listen(app: FastifyInstance, { host, port }: Settings): Promise<number> {
+  await app.ready();
+  try {
+    await app.listen({ host, port });
+    return (app.server.address() as AddressInfo).port;
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is already in use. Stop what is using it, or set PORT to another.`
+        : `Cannot listen on ${host} port ${port} (${code}). Check HOST and PORT.`
+    );
+  }
+}
+
+export async function serve(
+  settings: Settings,
+  { webRoot = WEB_BUILD }: ServeOptions = {}
+): Promise<RunningServer> {
+  const database = await openDatabase(settings);
+  const { publicUrl, mail, trustProxy, logLevel } = settings;
+  const app = await buildApp({
+    database,
+    webRoot,
+    publicUrl,
+    mail,
+    trustProxy,
+    log: { level: logLevel },
+  });
+  const sweep = (): Promise<void> =>
+    sweepExpired(database.sql, new Date()).catch(err => app.log.error({ err }, 'The sweep failed'));
+  const sweeper = setInterval(sweep, HOUR_MS);
+
+  async function stop(): Promise<void> {
+    STOP_SIGNALS.forEach(signal => process.off(signal, stop));
+    clearInterval(sweeper);
+    // Requests under way may finish, but a stalled one must not keep the server up.
+    const deadline = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+    await app.close();
+    clearTimeout(deadline);
+    await database.close();
+  }
+
+  try {
+    const url = publicUrlOf({ ...settings, port: await listen(app, settings) });
+    STOP_SIGNALS.forEach(signal => process.on(signal, stop));
+    await sweep();
+    console.log(`Campus Safety is running at ${url}`);
+    if (!(await database.sql.selectFrom('institutions').select('id').limit(1).executeTakeFirst())) {
+      const link = await createSetUpLink(database.sql, { publicUrl: url });
+      console.log(`Set up your institution with this link, which works once:\n${link}`);
+    }
+    return { url, database, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
