@@ -1,5 +1,5 @@
 // A task, or a repeat projected from one, in the Schedule's list.
-import { isBehind, isUnfinished, type Task } from '@campus-safety/domain';
+import { isBehind, isOverdue, isUnfinished, type Task } from '@campus-safety/domain';
 import { memo, type ReactElement } from 'react';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { Badge } from '@/components/ui/Badge';
@@ -17,14 +17,14 @@ interface Props {
 }
 
 /** The task that a projected repeat will become. */
-export const asTask = ({ task, date, assigneeId, status }: Entry): Task => ({
+const asTask = ({ task, date, assigneeId, status }: Entry): Task => ({
   ...task,
   due_date: date,
   assignee_id: assigneeId,
   status,
 });
 
-export function ProjectedBadge({ entry: { skip } }: { entry: Entry }): ReactElement {
+function ProjectedBadge({ entry: { skip } }: { entry: Entry }): ReactElement {
   return skip ? (
     <Badge label={`Will be skipped: ${skip.reason}`} icon="remove-circle" />
   ) : (
@@ -35,10 +35,11 @@ export function ProjectedBadge({ entry: { skip } }: { entry: Entry }): ReactElem
 function PlanBadges({ task }: { task: Task }): ReactElement | null {
   const today = useToday();
   if (!isUnfinished(task)) return task.cancel_reason ? <Badge label={task.cancel_reason} /> : null;
+  const behind = isBehind(task, today) ? datesBehind(task, today) : 0;
   return (
     <>
-      {isBehind(task, today) && (
-        <Badge label={`Behind by ${countOf(datesBehind(task, today), 'date')}`} tone="amber" />
+      {behind > Number(isOverdue(task, today)) && (
+        <Badge label={`Behind by ${countOf(behind, 'date')}`} tone="amber" />
       )}
       {!!(task.planned_date ?? task.usual_assignee_id) && <Badge label="Changed this time" />}
     </>

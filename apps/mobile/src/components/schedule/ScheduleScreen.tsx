@@ -1,7 +1,7 @@
 // The Schedule: a week of work under its strip, with the team beside it on a desktop.
-import { isManager } from '@campus-safety/domain';
+import { isManager, laterOf } from '@campus-safety/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,6 +10,7 @@ import { useAgenda } from '@/hooks/useAgenda';
 import { useSelection } from '@/hooks/useSelection';
 import { useCurrentUser, useToday } from '@/hooks/useSession';
 import { startingFilters } from '@/lib/schedule/filters';
+import { useScheduleStore } from '@/store/schedule.store';
 import { spacing } from '@/theme/tokens';
 import { AgendaEnd } from './AgendaEnd';
 import { AgendaList } from './AgendaList';
@@ -23,12 +24,12 @@ import { WeekStrip } from './WeekStrip';
 
 const TWO_COLUMNS_FROM = 900;
 
-export function ScheduleScreen({ firstDate }: { firstDate?: string }): ReactElement {
+export function ScheduleScreen(): ReactElement {
   const user = useCurrentUser();
   const today = useToday();
   const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM;
   // No date means today, whichever day that has become.
-  const [chosenDate, setChosenDate] = useState(firstDate === today ? undefined : firstDate);
+  const [chosenDate, setChosenDate] = useState<string>();
   const [filters, setFilters] = useState(() => startingFilters(user));
   const [query, setQuery] = useState('');
   const [isExporting, setExporting] = useState(false);
@@ -42,6 +43,12 @@ export function ScheduleScreen({ firstDate }: { firstDate?: string }): ReactElem
     setFilters(startingFilters(user));
     setQuery('');
   };
+  const showAdded = useEffectEvent((addedOn: string) => {
+    goTo(laterOf(addedOn, today));
+    clearFilters();
+  });
+  useEffect(() => useScheduleStore.subscribe(({ addedOn }) => showAdded(addedOn)), []);
+
   const people = {
     loads: agenda.loads,
     personId: filters.personId,

@@ -2,17 +2,17 @@
 import { taskFields, type Place } from '@campus-safety/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { saveEdits, useNewId, useSubmit } from '@/hooks/useSave';
+import { saveEdits, useSubmit } from '@/hooks/useSave';
 import { useToday } from '@/hooks/useSession';
 import { countOf } from '@/lib/format';
 import { placeId } from '@/lib/schedule/place-choices';
 import { showToast } from '@/store/feedback.store';
+import { showAddedTasks } from '@/store/schedule.store';
 import { PlacesField } from './PlacesField';
 import { PlanFields } from './PlanFields';
 import { withoutUnusedTemplate, type TaskValues } from './task-form';
@@ -33,7 +33,6 @@ export function NewTaskForm(): ReactElement {
   const form = useForm({ resolver: zodResolver(taskFields), defaultValues });
   const [places, setPlaces] = useState<readonly Place[]>([]);
   const leave = useLeaveGuard(form.formState.isDirty);
-  const saved = useNewId();
   // Each place keeps its task's id, so saving twice can't schedule it twice.
   const ids = useRef(new Map<string, string>());
   const counted = countOf(Math.max(places.length, 1), 'task');
@@ -47,8 +46,8 @@ export function NewTaskForm(): ReactElement {
     });
     await saveEdits(edits);
     showToast(`Scheduled ${counted}.`);
-    const params = { date: fields.due_date, saved };
-    leave(() => router.dismissTo({ pathname: '/schedule', params }));
+    showAddedTasks(fields.due_date);
+    leave();
   });
 
   return (

@@ -6,7 +6,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { SelectBox } from '@/components/form/SelectBox';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useTable } from '@/hooks/useRecords';
+import { currentTables, useTable } from '@/hooks/useRecords';
 import { countOf } from '@/lib/format';
 import { placeLabel } from '@/lib/places';
 import { placeId, scheduledPlaceIds } from '@/lib/schedule/place-choices';
@@ -24,7 +24,8 @@ interface Props {
 export function PlacesField({ form: { control }, places, onChange }: Props): ReactElement {
   const buildings = useTable('buildings');
   const rooms = useTable('rooms');
-  const tasks = useTable('tasks');
+  // As they were when the form opened, or saving would flag the very tasks that it adds.
+  const [tasks] = useState(() => currentTables().tasks.all());
   const [isOpen, setOpen] = useState(false);
   const [type, templateId] = useWatch({ control, name: ['type', 'template_id'] });
   // The first place stands for all of them when the form is checked.
@@ -34,7 +35,10 @@ export function PlacesField({ form: { control }, places, onChange }: Props): Rea
   } = useController({ control, name: 'building_id' });
   const isInspection = type === 'inspection';
   const scheduled = useMemo(
-    () => scheduledPlaceIds(isInspection ? tasks.where('template_id', templateId as string) : []),
+    () =>
+      scheduledPlaceIds(
+        isInspection && templateId ? tasks.filter(task => task.template_id === templateId) : []
+      ),
     [tasks, isInspection, templateId]
   );
   const doubled = places.filter(place => scheduled.has(placeId(place)));
@@ -52,7 +56,7 @@ export function PlacesField({ form: { control }, places, onChange }: Props): Rea
       .slice(0, MOST_NAMED)
       .map(place => placeLabel(buildings.get(place.building_id), rooms.get(place.room_id)));
     const more = some.length - names.length;
-    return names.join(', ') + (more > 0 ? ` and ${more.toLocaleString('en-US')} more` : '');
+    return names.join('; ') + (more > 0 ? ` and ${more.toLocaleString('en-US')} more` : '');
   };
   const buildingIds = [...new Set(places.map(place => place.building_id))];
   const within =

@@ -11,7 +11,7 @@ import { formatDay } from '@/lib/format';
 import { optionsOf, REPEAT_LABELS } from '@/lib/labels';
 import type { TaskForm } from './task-form';
 
-const DATES_PREVIEWED = 4;
+const DATES_PREVIEWED = 3;
 
 interface Props {
   form: TaskForm;
@@ -49,7 +49,7 @@ export function PlanFields({ form, assigneeId, repeatsFrom, skips = [] }: Props)
         control={control}
         name="repeat"
         label="Repeat"
-        hint={coming.length > 0 ? `Then ${coming.join(' · ')} and so on.` : undefined}
+        hint={coming.length > 0 ? `Then ${coming.join(' · ')} …` : undefined}
         options={optionsOf(REPEAT_LABELS)}
       />
     </>
