@@ -1,0 +1,7 @@
+// Installs and builds whatever is missing or out of date.
+const { ensureServer, ensureWebApp } = require('./lib/builds');
+const { ensureDependencies } = require('./lib/dependencies');
+
+ensureDependencies();
+ensureServer();
+ensureWebApp();
