@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size. With none, its list would draw every row to fill it. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* Two rings, so that focus shows on white and on teal, and inside clipped cards. */
       [tabindex]:focus-visible {
         outline: 2px solid #084b4d;
