@@ -70,8 +70,8 @@ export interface InviteAnswer {
 export const recordId = id('The id must be a UUID.');
 
 export const writeSchema = z.object({
-  /** The idempotency key. */
-  id: requiredText('Each item needs an id.'),
+  /** The idempotency key. Record ids derive from it, which needs well-formed text. */
+  id: requiredText('Each item needs an id.').regex(/^[ -~]*$/, 'Use plain ASCII in an id.'),
   entity: z.enum(RESOURCES, 'There is no such resource.'),
   op: z.enum(['upsert', 'delete'], 'The op must be upsert or delete.'),
   record_id: recordId,

@@ -21,7 +21,7 @@ const RECORDS = {
   users: [CAMPUS, [401, 404, 403, 200, 403, 200], NOBODY],
   buildings: [CAMPUS, MANAGERS, MANAGERS],
   rooms: [CAMPUS, MANAGERS, MANAGERS],
-  templates: [CAMPUS, MANAGERS, NOBODY],
+  templates: [CAMPUS, MANAGERS, MANAGERS],
   tasks: [CAMPUS, MANAGERS, NOBODY],
   task_attempts: [CAMPUS, LOG_AUTHOR, NOBODY],
   inspections: [CAMPUS, AUTHOR, [401, 404, 403, 200, 200, 200]],

@@ -107,6 +107,18 @@ describe('idempotency keys', () => {
     expect((await send(admin, { name: 'Other' })).json().name).toBe('Other');
   });
 
+  test('a key that is not well-formed text is refused', async () => {
+    const campus = await openCampus();
+    const critical = {
+      ...item('issues', newId(), campus.issue({ severity: 'critical' })),
+      id: '\ud800',
+    };
+    const answer = await campus.call(campus.technician, 'POST', '/sync/push', {
+      items: [critical],
+    });
+    expect([answer.statusCode, Object.keys(answer.json().fields)]).toEqual([400, ['items.0.id']]);
+  });
+
   test('copies that arrive together are applied once', async () => {
     const campus = await openCampus();
     const critical = item('issues', newId(), campus.issue({ severity: 'critical' }));

@@ -66,7 +66,6 @@ export function openSqlite(file: string, onAnnouncement: (institutionId: string)
   // In WAL mode the default skips the sync, and a power cut would lose acknowledged writes.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
-  connection.pragma('temp_store = MEMORY');
   cacheStatements(connection);
   return {
     kind: 'sqlite',
