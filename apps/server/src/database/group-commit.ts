@@ -11,10 +11,23 @@ const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
 const RELEASE = CompiledQuery.raw('release savepoint one_write');
 const ROLL_BACK = CompiledQuery.raw('rollback to savepoint one_write');
 
+/** Tells a write's caller the outcome, once the group is committed. */
+type Answer = () => void;
+
 interface WaitingWrite {
-  /** Does the work, and returns what tells its caller once the group is committed. */
-  run(journal: Journal): Promise<() => void>;
+  run(journal: Journal): Promise<Answer>;
   fail(error: unknown): void;
+}
+
+/** A write that fails is undone alone. If even that fails the transaction is gone, with the group. */
+async function runApart(write: WaitingWrite, journal: Journal): Promise<Answer> {
+  await journal.sql.executeQuery(SAVEPOINT);
+  const answer = await write.run(journal).catch(async (error: unknown) => {
+    await journal.sql.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
+    return () => write.fail(error);
+  });
+  await journal.sql.executeQuery(RELEASE);
+  return answer;
 }
 
 export class GroupCommitter {
@@ -34,17 +47,8 @@ export class GroupCommitter {
       queue.push({
         fail: reject,
         run: async journal => {
-          // Failing here or at the release means the transaction is gone, and fails the group.
-          await journal.sql.executeQuery(SAVEPOINT);
-          const tell = await work(journal).then(
-            result => () => resolve(result),
-            async (error: unknown) => {
-              await journal.sql.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
-              return () => reject(error);
-            }
-          );
-          await journal.sql.executeQuery(RELEASE);
-          return tell;
+          const result = await work(journal);
+          return () => resolve(result);
         },
       });
     });
@@ -67,11 +71,14 @@ export class GroupCommitter {
   }
 
   private async commit(institutionId: string, group: WaitingWrite[]): Promise<void> {
-    const answers: (() => void)[] = [];
+    const answers: Answer[] = [];
     try {
       await this.sql.transaction().execute(transaction =>
         withJournal(this.engine, transaction, institutionId, async journal => {
-          for (const write of group) answers.push(await write.run(journal));
+          for (const write of group) {
+            // A lone write needs no savepoint, inside which a bulk load would slow quadratically.
+            answers.push(await (group.length > 1 ? runApart(write, journal) : write.run(journal)));
+          }
         })
       );
       answers.forEach(tell => tell());
