@@ -32,6 +32,7 @@ export interface TextBoxOptions extends Pick<
   | 'autoCapitalize'
   | 'editable'
   | 'enterKeyHint'
+  | 'numberOfLines'
   | 'onFocus'
   | 'onSubmitEditing'
 > {

@@ -82,7 +82,8 @@ function AddRoomsForm({ building }: { building: Building }): ReactElement {
         name="lines"
         kind="multiline"
         label="Rooms"
-        placeholder={'101\n102\nLoading dock'}
+ numberOfLines={7}
+        placeholder={'Such as:\n101\n102\nLoading dock'}
         hint={`One a line, up to ${countOf(MOST_PASTED_ROOMS, 'room')} at a time. From a spreadsheet, paste the column of rooms, with their floors beside it if you like.`}
       />
       <TextField

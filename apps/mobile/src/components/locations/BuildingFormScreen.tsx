@@ -71,7 +71,7 @@ function BuildingForm({ building }: { building?: Building }): ReactElement {
         name="lat"
         kind="signed"
         label="Latitude"
-        placeholder="41.7897"
+        placeholder="Such as 41.7897"
         optional
         onSubmitEditing={save}
       />
@@ -80,7 +80,7 @@ function BuildingForm({ building }: { building?: Building }): ReactElement {
         name="lng"
         kind="signed"
         label="Longitude"
-        placeholder="-87.5997"
+        placeholder="Such as -87.5997"
         hint="With coordinates, its safety assets can be sorted by distance."
         optional
         onSubmitEditing={save}

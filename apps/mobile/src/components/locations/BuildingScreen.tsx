@@ -9,9 +9,11 @@ import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { matchingOptions } from '@/components/ui/options';
+import { Row } from '@/components/ui/Row';
 import { RowCard } from '@/components/ui/RowCard';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -107,7 +109,7 @@ function BuildingRooms({ building }: { building: Building }): ReactElement {
           <RowCard
             title={room.label}
             subtitle={room.description}
-            badges={<SyncBadge resource="rooms" id={room.value} />}
+            trailing={<Row><SyncBadge resource="rooms" id={room.value} /><Icon name="pencil" /></Row>}
             onPress={() => router.push(`/locations/room-form?id=${room.value}`)}
             actions={
               <IconButton

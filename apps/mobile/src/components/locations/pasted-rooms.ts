@@ -129,6 +129,14 @@ function readRoom(
   return room.data;
 }
 
+/** With no header to tell, a floor whose room cell is empty would pass for a room. */
+function refuseLoneFloor(lines: readonly Line[]): void {
+  const pair = lines.find(({ cells }) => cells.filter(Boolean).length === 2);
+  const floorColumn = pair?.cells.findLastIndex(Boolean);
+  const lone = lines.find(({ cells }) => cells.findIndex(Boolean) === floorColumn && cells.filter(Boolean).length === 1);
+  if (lone) throw new LineProblem(lone.number, 'it has a floor but no room.');
+}
+
 /** `usualFloor` is for the lines that name none. */
 export function readPastedRooms(
   pasted: string,
@@ -144,6 +152,7 @@ export function readPastedRooms(
     const lines = readLines(pasted);
     const firstTable = lines.find(line => isHeader(line) && line.cells.filter(Boolean).length > 1);
     let header: Line | undefined;
+    if (!firstTable) refuseLoneFloor(lines);
     for (const line of lines) {
       const filled = line.cells.filter(Boolean);
       const isTitle =

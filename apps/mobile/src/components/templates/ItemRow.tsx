@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { surfaces } from '@/theme/surfaces';
 import { colors, radii, shadows, sizes, spacing, typography } from '@/theme/tokens';
+import { DRAG_HANDLE_STYLE } from './drag-handle-style';
 import { GrowingInput } from './GrowingInput';
 
 interface Props {
@@ -45,7 +46,7 @@ export function ItemRow({
           tabIndex={-1}
           testID={`drag-handle-${place}`}
           onPressIn={onDrag}
-          style={styles.handle}
+          style={[styles.handle, DRAG_HANDLE_STYLE]}
         >
           <Icon name="reorder-three" size={26} color={colors.textMuted} />
         </Pressable>

@@ -45,7 +45,7 @@ export function StarterTemplates(): ReactElement | null {
         {offered.map(starter => (
           <RowItem
             key={starter.name}
-            icon="sparkles"
+            icon="document-text"
             tone="amber"
             title={starter.name}
             subtitle={`${countOf(starter.items.length, 'item')} · usually ${starter.repeat}`}

@@ -48,6 +48,7 @@ test('names keep their zeros, commas and inch marks', () => {
 
 test.each([
   ['100\n101, 102, 103', /^Line 2: .* may be a list/],
+  ['101\t1\n\t2', /^Line 2: it has a floor but no room/],
   ['101;1', /^Line 1: .* may be a list/],
   ['101\t102\t103', /^Line 1: it has more than two columns/],
   ['101\n"102\n103', /^Line 2: a quotation mark/],
