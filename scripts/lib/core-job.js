@@ -56,9 +56,9 @@ async function inspect(page, url) {
   await page.getByLabel('E-mail', { exact: true }).fill(TECHNICIAN);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await press('Sign in');
-  await page.getByRole('button', { name: /Eyewash check/ }).click();
+  await page.getByRole('button', { name: /Eyewash check/ }).first().click();
   await press('Start inspection');
-  await page.getByLabel('Pass', { exact: true }).click();
+  await press('Pass');
   await press('Submit');
   // The service worker becomes ready only if every file of the build is there to be cached.
   await page.waitForFunction('navigator.serviceWorker.controller');
