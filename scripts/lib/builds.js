@@ -51,4 +51,4 @@ const ensureWebApp = () =>
     script: 'apps/mobile/scripts/build-web.js',
   });
 
-module.exports = { ensureServer, ensureWebApp, SERVER_BUNDLE };
+module.exports = { ensureServer, ensureWebApp, fingerprintOf, SERVER_BUNDLE };

@@ -56,7 +56,10 @@ async function inspect(page, url) {
   await page.getByLabel('E-mail', { exact: true }).fill(TECHNICIAN);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await press('Sign in');
-  await page.getByRole('button', { name: /Eyewash check/ }).first().click();
+  await page
+    .getByRole('button', { name: /Eyewash check/ })
+    .first()
+    .click();
   await press('Start inspection');
   await press('Pass');
   await press('Submit');

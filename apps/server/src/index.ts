@@ -1,5 +1,11 @@
 // What the command line, seeders, benchmarks and tests use of the server.
-export { createInstitution, createUser, findUserByEmail, makeAdmin } from './accounts/accounts';
+export {
+  createInstitution,
+  createUser,
+  findUserByEmail,
+  makeAdmin,
+  type NewUser,
+} from './accounts/accounts';
 export { createPasswordLink, createSetUpLink } from './accounts/links';
 export { hashPassword } from './accounts/secrets';
 export { authenticate, startSession } from './accounts/sessions';
@@ -11,6 +17,8 @@ export {
   sqliteFileIn,
 } from './database/database';
 export type { Journal } from './database/journal';
+export { CHEMICALS } from './demo/chemicals';
+export { Chronicle } from './demo/chronicle';
 export { storePhoto } from './photos/photos';
 export { findAll } from './records/find';
 export { storeChanges } from './records/store';
