@@ -26,9 +26,8 @@ export function isInUse(file: string): boolean {
     });
     return false;
   } catch (error) {
-    if (!(error instanceof Sqlite.SqliteError)) throw error;
     // Any other failure means a damaged file, which may be replaced.
-    return error.code.startsWith('SQLITE_BUSY');
+    return /^SQLITE_BUSY/.test((error as { code: string }).code);
   }
 }
 
