@@ -15,7 +15,7 @@ const STEPS = [
     title: 'Add your first building',
     message: 'Tasks, chemicals and issues all belong to a place, so start with one.',
     action: 'Add a building',
-    href: '/locations',
+    href: '/locations/building-form',
   },
   {
     title: 'Choose what to inspect',
@@ -59,7 +59,7 @@ export function FirstSteps(): ReactElement | null {
           label="Invite your team"
           icon="person-add"
           variant="secondary"
-          onPress={() => router.push('/users')}
+          onPress={() => router.push('/users/invite')}
         />
       )}
     </Card>

@@ -7,7 +7,7 @@ import {
   type ItemResult,
 } from '@campus-safety/domain';
 import { router } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RejectionNotice } from '@/components/sync/RejectionNotice';
 import { CouldNotDo } from '@/components/tasks/CouldNotDo';
@@ -45,6 +45,13 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
   const [prompt, setPrompt] = useState<Prompt>();
   const unanswered = unansweredItems(items, results);
   const resultsByItem = new Map(results.map(result => [result.item_id, result]));
+
+  // A resumed run opens where it was left.
+  const resumeAt = useRef(results.length > 0 ? unanswered[0]?.id : undefined);
+  function showWhereLeft(): void {
+    if (resumeAt.current) void reveal(resumeAt.current);
+    resumeAt.current = undefined;
+  }
 
   const onChange = useCallback(
     (itemId: string, fields: ResultChange): void => {
@@ -126,7 +133,7 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
         </Row>
       }
     >
-      <View ref={contentRef} collapsable={false} style={styles.items}>
+      <View ref={contentRef} onLayout={showWhereLeft} collapsable={false} style={styles.items}>
         <RejectionNotice resource="inspections" id={run.id} />
         {task && !isUnfinished(task) && (
           <Notice

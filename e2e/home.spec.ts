@@ -1,0 +1,147 @@
+// Home: the day's route, its counts, and the way from one stop to the next.
+import { startOfDay } from '@campus-safety/domain';
+import { expect, expectRunIn, ITEMS, shown, startNext, stopCard, test } from './support/day';
+import { answer, button, doInspection, expectAnswer } from './support/run';
+
+test('Home lists overdue, then today, by building, floor and room', async ({ day, open }) => {
+  await day.schedule({ room: '10', floor: '1' });
+  await day.schedule({ room: '1', floor: '2' });
+  await day.schedule({ room: '2', floor: '1' });
+  await day.schedule({ room: '7', building: 'Annex' });
+  await day.schedule({ room: '99', dueIn: -2 });
+  await day.schedule({ room: '300', dueIn: 1 });
+  await day.schedule({ room: '301', assignee_id: day.server.manager.user.id });
+  const page = await open('technician');
+
+  await expect(shown(page, '0 of 5 done')).toBeVisible();
+  await expect(stopCard(page, 'Room 99')).toBeInViewport({ ratio: 1 });
+  const rows = page.getByText(/^(Overdue|Today|Annex|Science Hall|Room \d+)$/);
+  const topToBottom = () =>
+    rows.evaluateAll(elements =>
+      elements
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map(element => element.textContent)
+        .join(', ')
+    );
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await expect
+    .poll(topToBottom)
+    .toBe(
+      'Overdue, Science Hall, Room 99, Overdue, ' +
+        'Today, Annex, Room 7, Science Hall, Room 2, Room 10, Room 1'
+    );
+});
+
+test('Home shows the user’s open issues and counts expiring containers', async ({ day, open }) => {
+  const { room_id } = await day.schedule();
+  const { technician } = day.server;
+  const issue = { severity: 'low', room_id };
+  await day.put('issues', { ...issue, title: 'Reported by me' }, { as: technician });
+  await day.put('issues', { ...issue, title: 'Given to me', assignee_id: technician.user.id });
+  await day.put('issues', { ...issue, title: 'Put right', status: 'resolved' }, { as: technician });
+  await day.put('issues', { ...issue, title: 'Not mine' });
+  const container = { chemical_name: 'Ethanol', amount: 1, unit: 'L', room_id };
+  for (const days of [-1, 0, 30, 31]) {
+    const dates = { received_date: day.date(-90), expiry_date: day.date(days) };
+    await day.put('containers', { ...container, ...dates });
+  }
+  const page = await open('technician');
+
+  await expect(button(page, 'Containers expiring within 30 days: 2')).toBeVisible();
+  await expect(button(page, 'Containers expired: 1')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Reported by me|Given to me/ })).toHaveCount(2);
+  await expect(page.getByText(/Put right|Not mine/)).toHaveCount(0);
+  await expect(button(page, 'Overview')).toHaveCount(0);
+});
+
+test('Home turns over by itself at the campus’s midnight', async ({ day, open }) => {
+  await day.schedule({ room: '1' });
+  await day.schedule({ room: '2', dueIn: 1 });
+  const page = await open('technician');
+  const midnight = Date.parse(startOfDay(day.date(1), day.server.institution.time_zone));
+  await page.clock.install({ time: midnight - 10 * 60_000 });
+  await page.reload();
+  await expect(shown(page, '0 of 1 done')).toBeVisible();
+
+  await page.clock.fastForward('05:00');
+  await expect(stopCard(page, 'Room 1')).not.toContainText('Overdue');
+  await page.clock.fastForward('05:00');
+  await expect(stopCard(page, 'Room 1')).toContainText('Overdue');
+  await expect(stopCard(page, 'Room 2')).toBeVisible();
+});
+
+test('a second room on one template begins blank, and the first resumes', async ({ day, open }) => {
+  await day.schedule({ room: '204' });
+  await day.schedule({ room: '205' });
+  const page = await open('technician');
+  await startNext(page);
+  await answer(page, ITEMS[0], 'N/A');
+  await button(page, 'Back').click();
+  await expect(stopCard(page, 'Room 204')).toContainText('1 of 3 answered');
+
+  await startNext(page);
+  await expectRunIn(page, '205');
+  await expect(page.getByRole('button', { pressed: true })).toHaveCount(0);
+  await doInspection(page);
+  await button(page, 'Back').click();
+
+  await button(page, 'Resume').click();
+  await expectRunIn(page, '204');
+  await expectAnswer(page, ITEMS[0], 'N/A');
+});
+
+test('N passes take N+2 taps, from Home and from the last summary', async ({ day, open }) => {
+  const items = Array.from({ length: 12 }, (_, n) => `Check ${n + 1}`);
+  for (const room of ['1', '2']) await day.schedule({ room, items });
+  const page = await open('technician');
+  const taps = await page.evaluateHandle(() => {
+    const counter = { count: 0 };
+    addEventListener('pointerdown', () => (counter.count += 1), true);
+    return counter;
+  });
+
+  for (const start of ['Start next', 'Next stop']) {
+    await taps.evaluate(counter => (counter.count = 0));
+    await button(page, start).click();
+    for (const item of items) {
+      // Playwright would scroll to the button by itself, which a thumb doesn't.
+      const pass = button(page.getByRole('group', { name: item, exact: true }), 'Pass');
+      await expect(pass).toBeInViewport({ ratio: 0.99 });
+      await pass.click();
+    }
+    await button(page, 'Submit').click();
+    await expect(shown(page, 'Inspection submitted')).toBeVisible();
+    expect(await taps.evaluate(counter => counter.count)).toBe(items.length + 2);
+  }
+  await button(page, 'Go to Home').click();
+  await expect(shown(page, '2 of 2 done')).toBeVisible();
+});
+
+test('Next stop never leads to a repeat, and Back never reopens a run', async ({ day, open }) => {
+  await day.schedule({ room: '1', dueIn: -23 });
+  await day.schedule({ room: '2', dueIn: -7 });
+  const page = await open('technician');
+  await startNext(page);
+  await doInspection(page);
+  await expect(shown(page, `Next due ${day.words(-16)}`)).toContainText('behind');
+  await button(page, 'Next stop').click();
+  await expectRunIn(page, '2');
+  await doInspection(page);
+  await expect(shown(page, 'No more stops on your route today.')).toBeVisible();
+
+  await page.goBack();
+  await expect(shown(page, '2 of 2 done')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Just done, and due again' })).toBeVisible();
+  await expect(stopCard(page, 'Room 1')).toContainText('Overdue');
+  await expect(button(page, 'Start next')).toHaveCount(0);
+});
+
+test('work that is coming up can be started early from Schedule', async ({ day, open }) => {
+  await day.schedule({ dueIn: 1 });
+  const page = await open('technician');
+  await button(page, 'Coming up').click();
+  await stopCard(page, 'Eyewash check').first().click();
+  await button(page, 'Start inspection').click();
+  await doInspection(page);
+  await expect(shown(page, `Next due ${day.words(8)}`)).toBeVisible();
+});

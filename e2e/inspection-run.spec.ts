@@ -1,0 +1,270 @@
+// The run: answers, notes, photos and issues, and what happens when the world changes under it.
+import type { Locator, Page } from '@playwright/test';
+import sharp from 'sharp';
+import { expect, ITEMS, shown, startNext, stopCard, test } from './support/day';
+import {
+  answer,
+  button,
+  doInspection,
+  expectAnswer,
+  expectSummary,
+  passTheRest,
+  runItem,
+} from './support/run';
+
+const [PATH, WATER, TAG] = ITEMS;
+
+const noteOf = (page: Page, item: string): Locator =>
+  runItem(page, item).getByRole('textbox', { name: 'Note' });
+
+test('answers are large, none is preselected, and quick taps all count', async ({ day, open }) => {
+  await day.schedule();
+  const page = await open('technician');
+  await startNext(page);
+  await expect(page.getByRole('button', { pressed: true })).toHaveCount(0);
+  for (const name of ['Pass', 'Fail', 'N/A']) {
+    const box = await button(runItem(page, PATH), name).boundingBox();
+    expect(Math.min(box!.width, box!.height)).toBeGreaterThanOrEqual(56);
+  }
+  await button(page, 'Pass').evaluateAll(all => all.forEach(one => (one as HTMLElement).click()));
+  await button(page, 'Back').click();
+  await expect(stopCard(page, 'Room 204')).toContainText('3 of 3 answered');
+});
+
+test('Submit tapped twice finishes once and stays on the summary', async ({ day, open }) => {
+  await day.schedule({ room: '1' });
+  await day.schedule({ room: '2', repeat: 'none' });
+  const page = await open('technician');
+  await startNext(page);
+  await passTheRest(page);
+  await button(page, 'Submit').dblclick({ delay: 60 });
+
+  await expect(shown(page, `Next due ${day.words(7)}`)).toBeVisible();
+  await expect
+    .poll(() => day.taskStates())
+    .toEqual([`${day.date()} done`, `${day.date()} open`, `${day.date(7)} open`]);
+  expect(await day.stored('inspections')).toHaveLength(1);
+  await expectSummary(page);
+});
+
+test('a killed app resumes with its answers and a half-typed note', async ({ day, open }) => {
+  const items = Array.from({ length: 10 }, (_, n) => `Check ${n + 1}`);
+  await day.schedule({ items });
+  const page = await open('technician');
+  day.server.setFault('offline');
+  await startNext(page);
+  for (const item of items.slice(0, 6)) await answer(page, item, 'Pass');
+  await button(runItem(page, 'Check 7'), 'Add note').click();
+  await page.keyboard.type('The cap is cr');
+
+  const reopened = await page.context().newPage();
+  await page.close();
+  await reopened.goto(day.server.url);
+  await button(reopened, 'Resume').click();
+  await expect(reopened.getByRole('button', { name: 'Pass', pressed: true })).toHaveCount(6);
+  await expect(noteOf(reopened, 'Check 7')).toHaveValue('The cap is cr');
+  await expect(button(runItem(reopened, 'Check 7'), 'Pass')).toBeInViewport();
+});
+
+test('a run finishes on the items it began with, whatever the template becomes', async ({
+  day,
+  open,
+}) => {
+  const task = await day.schedule();
+  const page = await open('technician');
+  day.server.setFault(request => (request.headers['sec-fetch-mode'] ? 'offline' : undefined));
+  await startNext(page);
+  await answer(page, PATH, 'Pass');
+  await answer(page, WATER, 'N/A');
+  const items = [
+    { id: 'item-0', text: 'Reworded' },
+    { id: 'item-2', text: TAG },
+    { id: 'item-3', text: 'Added' },
+  ];
+  await day.put('templates', { items, archived: true }, { id: task.template_id! });
+  day.server.setFault(undefined);
+  await page.reload();
+  await doInspection(page);
+  await expect.poll(() => day.taskStates()).toContain(`${day.date()} done`);
+
+  const manager = await open('manager', `/tasks/${task.id}`);
+  await button(manager, 'View record').click();
+  await expect(runItem(manager, PATH)).toContainText('Pass');
+  await expect(runItem(manager, WATER)).toContainText('N/A');
+  await expect(runItem(manager, TAG)).toContainText('Pass');
+  await expect(manager.getByText(/Reworded|Added/)).toHaveCount(0);
+});
+
+test('a Fail shows last time’s failure and the room’s open issues', async ({ day, open }) => {
+  const earlier = await day.schedule({ repeat: 'none' });
+  await day.inspect(earlier, { 1: 'Barely a trickle' });
+  const elsewhere = await day.schedule({ room: '205', repeat: 'none' });
+  await day.inspect(elsewhere, { 0: 'Blocked by boxes' });
+  for (const [title, { room_id }, status] of [
+    ['Weak flow', earlier, 'open'],
+    ['Old leak', earlier, 'resolved'],
+    ['Next door', elsewhere, 'open'],
+  ] as const) {
+    await day.put('issues', { title, room_id, status, severity: 'low' });
+  }
+  await day.schedule();
+  const page = await open('technician');
+  await startNext(page);
+
+  await expect(runItem(page, WATER)).toContainText('Failed last time here: Barely a trickle');
+  await expect(runItem(page, PATH)).not.toContainText('Failed last time');
+  await answer(page, WATER, 'Fail');
+  await expect(runItem(page, WATER)).toContainText('1 issue is already open here.');
+  await expect(runItem(page, WATER).getByRole('button', { name: 'Weak flow' })).toBeVisible();
+  await expect(button(page, 'Raise issue')).toBeInViewport();
+});
+
+test('a Fail with no note asks before it is submitted', async ({ day, open }) => {
+  await day.schedule();
+  const page = await open('technician');
+  await startNext(page);
+  await answer(page, PATH, 'Fail');
+  await passTheRest(page);
+  await button(page, 'Submit').click();
+  await expect(shown(page, '1 failed item has no note')).toBeVisible();
+  await button(page, 'Add a note').click();
+  await expect(noteOf(page, PATH)).toBeFocused();
+
+  await noteOf(page, PATH).fill('   ');
+  await button(page, 'Submit').click();
+  await button(page, 'Submit anyway').click();
+  await expectSummary(page);
+});
+
+test('an overlong note is flagged, and the answers are still saved', async ({ day, open }) => {
+  await day.schedule();
+  const page = await open('technician');
+  await startNext(page);
+  await answer(page, PATH, 'Fail');
+  await noteOf(page, PATH).fill('x'.repeat(2001));
+  await passTheRest(page);
+  await button(page, 'Submit').click();
+  await expect(runItem(page, PATH)).toContainText('Use at most 2000 characters.');
+  await expect(noteOf(page, PATH)).toBeFocused();
+  await expect.poll(async () => (await day.stored('inspections'))[0]?.results.length).toBe(3);
+  expect(await day.taskStates()).toEqual([`${day.date()} in_progress`]);
+});
+
+test('a save that fails is shown, and the answer is kept for another try', async ({
+  day,
+  open,
+}) => {
+  await day.schedule();
+  const page = await open('technician');
+  await startNext(page);
+  const freeTheDisk = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
+  await answer(page, PATH, 'Pass');
+  await expect(shown(page, 'Your last change isn’t saved')).toBeVisible();
+  await expectAnswer(page, PATH, 'Pass');
+
+  await freeTheDisk.evaluate(free => free());
+  await button(page, 'Try again').click();
+  await expect(shown(page, 'Your last change isn’t saved')).toHaveCount(0);
+  await page.reload();
+  await expectAnswer(page, PATH, 'Pass');
+});
+
+test('with the camera denied, an item takes five photos from the library', async ({
+  day,
+  open,
+}) => {
+  await day.schedule();
+  const page = await open('technician');
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+  await startNext(page);
+  const chooser = page.waitForEvent('filechooser');
+  await button(runItem(page, PATH), 'Add photo').click();
+  const picture = sharp({ create: { width: 80, height: 60, channels: 3, background: 'teal' } });
+  const buffer = await picture.png().toBuffer();
+  const files = [1, 2, 3, 4, 5, 6].map(n => ({ name: `${n}.png`, mimeType: 'image/png', buffer }));
+  await (await chooser).setFiles(files);
+
+  await expect(page.getByRole('button', { name: /^View photo/ })).toHaveCount(5);
+  await expect(button(runItem(page, PATH), 'Add photo')).toHaveCount(0);
+  await doInspection(page);
+  await expect.poll(() => day.taskStates()).toContain(`${day.date()} done`);
+
+  const [record] = await day.stored('inspections');
+  const manager = await open('manager', `/inspections/${record!.id}`);
+  await expect(runItem(manager, PATH).locator('img')).toHaveCount(5);
+});
+
+test('a draft is discarded after a question, and the task starts blank', async ({ day, open }) => {
+  await day.schedule();
+  const page = await open('technician');
+  await startNext(page);
+  await answer(page, PATH, 'Pass');
+  await button(page, 'Discard draft').click();
+  await button(page, 'Keep it').click();
+  await expectAnswer(page, PATH, 'Pass');
+
+  await button(page, 'Discard draft').click();
+  await button(page, 'Discard').click();
+  await startNext(page);
+  await expect(shown(page, '0 of 3 answered')).toBeVisible();
+});
+
+test('a colleague’s draft can be read and not changed', async ({ day, open }) => {
+  const task = await day.schedule();
+  const results = [{ item_id: 'item-0', answer: 'fail', note: 'Boxes in the way' }];
+  await day.put('inspections', { task_id: task.id, results }, { as: day.server.technician });
+  const page = await open('manager', `/tasks/${task.id}`);
+  await button(page, 'View their answers').click();
+  await expect(runItem(page, PATH)).toContainText('Boxes in the way');
+  await expect(runItem(page, WATER)).toContainText('Not answered');
+  await expect(page.getByRole('button', { name: /^(Pass|Submit)$/ })).toHaveCount(0);
+});
+
+test('a run whose task is cancelled meanwhile is kept as an extra', async ({ day, open }) => {
+  const task = await day.schedule();
+  const page = await open('technician');
+  await startNext(page);
+  await day.put('tasks', { status: 'cancelled', cancel_reason: 'Lab closed' }, { id: task.id });
+  await expect(shown(page, 'This task was cancelled')).toBeVisible();
+  await doInspection(page);
+  await expect(shown(page, 'Extra: task was cancelled')).toBeVisible();
+});
+
+test('the core job can be done by keyboard alone', async ({ day, open }) => {
+  await day.schedule({ room: '1' });
+  await day.schedule({ room: '2' });
+  const page = await open('technician');
+  async function press(control: Locator, key = 'Enter'): Promise<void> {
+    await expect(control).toBeVisible();
+    const isFocused = () => control.evaluate(element => element === document.activeElement);
+    for (let tabs = 0; tabs < 30 && !(await isFocused()); tabs++) await page.keyboard.press('Tab');
+    await expect(control).toBeFocused();
+    await page.keyboard.press(key);
+  }
+
+  await press(stopCard(page, 'Room 1'));
+  await press(button(page, 'Start inspection'));
+  await press(button(runItem(page, PATH), 'Pass'), 'Space');
+  await press(button(page, 'Submit'));
+  await expect(button(runItem(page, WATER), 'Pass')).toBeFocused();
+  await press(button(runItem(page, WATER), 'Fail'));
+  await press(noteOf(page, WATER), 'W');
+  await page.keyboard.type('eak flow');
+  await press(button(runItem(page, TAG), 'N/A'));
+  await press(button(page, 'Submit'));
+  await expect(runItem(page, WATER)).toContainText('Weak flow');
+  await press(button(page, 'Next stop'));
+  await press(button(page, 'Couldn’t do it'));
+  await press(button(page, 'Locked'));
+  await press(button(page, 'Go to Home'));
+  await expect(shown(page, '1 of 2 done')).toBeVisible();
+});
