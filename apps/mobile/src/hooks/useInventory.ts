@@ -3,8 +3,8 @@ import { expiryFlagOn, type ExpiryFlag } from '@campus-safety/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { containerSearch, type Found } from '@/lib/container-search';
-import { useTable } from './useRecords';
 import { useToday } from './useSession';
+import { useTableInView } from './useTableInView';
 
 export interface InventoryFilters {
   query: string;
@@ -36,7 +36,7 @@ export function useInventoryFilters(): [InventoryFilters, (to: Partial<Inventory
 }
 
 export function useInventory({ query, standing, roomId, hazards }: InventoryFilters): Found {
-  const table = useTable('containers');
+  const table = useTableInView('containers');
   const today = useToday();
   const search = useMemo(() => {
     const flagOf = expiryFlagOn(today);

@@ -16,7 +16,7 @@ export interface Found {
 }
 
 /** Fuse is too slow on a phone for every name, so it ranks only this many likely ones. */
-const MOST_FUZZY_CANDIDATES = 150;
+const MOST_FUZZY_CANDIDATES = 100;
 /** Fuse takes longer patterns in several passes. */
 const LONGEST_FUZZY_QUERY = 32;
 const FUZZY = { keys: ['text'], threshold: 0.34, ignoreLocation: true };
@@ -28,9 +28,10 @@ function termsOf(
   const terms = new Map<string, Term>();
   for (const container of containers) {
     const text = textOf(container);
-    if (text !== null && !terms.get(text)?.containers.push(container)) {
-      terms.set(text, { text, containers: [container] });
-    }
+    if (text === null) continue;
+    const term = terms.get(text);
+    if (term) term.containers.push(container);
+    else terms.set(text, { text: text.toLowerCase(), containers: [container] });
   }
   return [...terms.values()];
 }
@@ -52,7 +53,8 @@ function plainMatches(terms: readonly Term[], query: string): Term[] {
   ];
 }
 
-function fuzzyMatches(terms: readonly Term[], query: string): Term[] {
+function fuzzyMatches(terms: readonly Term[], typed: string): Term[] {
+  const query = typed.slice(0, LONGEST_FUZZY_QUERY);
   const pairs = [...query].slice(1).map((letter, index) => query[index] + letter);
   const candidates: { term: Term; shared: number }[] = [];
   for (const term of terms) {
@@ -67,6 +69,12 @@ function fuzzyMatches(terms: readonly Term[], query: string): Term[] {
   return new Fuse(likeliest, FUZZY).search(query).map(({ item }) => item);
 }
 
+/** The query as all or part of a CAS number, or null. Bare digits are given their dashes. */
+function asCas(query: string): string | null {
+  const cas = normaliseCas(query).replace(/^(\d{2,7})(\d{2})(\d)$/, '$1-$2-$3');
+  return /^\d[\d-]*$/.test(cas) ? cas : null;
+}
+
 const NEVER_EXPIRES = '9999';
 
 const soonestExpiry = (a: Container, b: Container): number =>
@@ -76,26 +84,23 @@ const soonestExpiry = (a: Container, b: Container): number =>
 /** Indexes the containers once. A blank query gives them all, by name and then by expiry. */
 export function containerSearch(containers: readonly Container[]): (typed: string) => Found {
   const names = sortedBy(
-    termsOf(containers, container => container.chemical_name.toLowerCase()),
+    termsOf(containers, container => container.chemical_name),
     term => naturalKey(term.text)
   );
   for (const name of names) name.containers.sort(soonestExpiry);
   const all = containersOf(names);
-  let numbers: Term[] | undefined;
+  let casTerms: Term[] | undefined;
 
   return typed => {
     const query = typed.trim().toLowerCase().replace(/\s+/g, ' ');
     if (query === '') return { containers: all, isApproximate: false };
+    const cas = asCas(query);
+    const numbers = cas === null ? [] : (casTerms ??= termsOf(all, container => container.cas));
+    const byCas = containersOf(plainMatches(numbers, cas ?? query));
     const byName = containersOf(plainMatches(names, query));
-    const cas = normaliseCas(query).replace(/^(\d{2,7})(\d{2})(\d)$/, '$1-$2-$3');
-    const isNumber = /^\d[\d-]*$/.test(cas);
-    if (isNumber) numbers ??= termsOf(all, container => container.cas);
-    const terms = (isNumber && numbers) || names;
-    const plain = isNumber
-      ? [...new Set([...containersOf(plainMatches(terms, cas)), ...byName])]
-      : byName;
+    const plain = byCas.length > 0 ? [...new Set([...byCas, ...byName])] : byName;
     if (plain.length > 0) return { containers: plain, isApproximate: false };
-    const close = fuzzyMatches(terms, (isNumber ? cas : query).slice(0, LONGEST_FUZZY_QUERY));
+    const close = cas === null ? fuzzyMatches(names, query) : fuzzyMatches(numbers, cas);
     return { containers: containersOf(close), isApproximate: true };
   };
 }

@@ -1,7 +1,7 @@
 // One asset in a list.
 import type { Asset } from '@campus-safety/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { RowCard } from '@/components/ui/RowCard';
 import { usePlaceLabel } from '@/hooks/useNames';
@@ -15,16 +15,16 @@ interface Props {
   distances: ReadonlyMap<string, number> | null;
 }
 
-export function AssetCard({ asset, distances }: Props): ReactElement {
+export const AssetCard = memo(function AssetCard({ asset, distances }: Props): ReactElement {
   const { label, icon } = ASSET_TYPE_LABELS[asset.type];
   const metres = distances?.get(asset.building_id);
-  const lines = [`${label} · ${usePlaceLabel(asset)}`, asset.location_note];
+  const description = [label, asset.location_note].filter(Boolean).join(' · ');
   const distance = metres === undefined ? 'Distance unknown' : formatDistance(metres);
   return (
     <RowCard
       icon={icon}
       title={asset.label}
-      subtitle={lines.filter(Boolean).join('\n')}
+      subtitle={`${usePlaceLabel(asset)}\n${description}`}
       badges={
         <>
           {distances && <Badge label={distance} tone="teal" icon="navigate" />}
@@ -34,4 +34,4 @@ export function AssetCard({ asset, distances }: Props): ReactElement {
       onPress={() => router.push(`/safety-asset/${asset.id}`)}
     />
   );
-}
+});

@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { useBuildingOptions } from '@/hooks/useNames';
 import { useNearest, type Nearest } from '@/hooks/useNearest';
 import { useTable } from '@/hooks/useRecords';
+import { useTableInView } from '@/hooks/useTableInView';
 import { distancesFrom, orderAssets } from '@/lib/asset-order';
 import { countOf } from '@/lib/format';
 import { ASSET_TYPE_LABELS } from './asset-labels';
@@ -28,7 +29,7 @@ const LOCATION_NOTES: Partial<Record<Nearest['status'], string>> = {
 };
 
 export function AssetList(): ReactElement {
-  const assets = useTable('assets');
+  const assets = useTableInView('assets');
   const buildings = useTable('buildings');
   const buildingOptions = useBuildingOptions();
   const [type, setType] = useState<AssetType | null>(null);

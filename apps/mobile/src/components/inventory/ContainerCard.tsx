@@ -1,14 +1,18 @@
 // One container in a list.
 import type { Container } from '@campus-safety/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { RowCard } from '@/components/ui/RowCard';
 import { usePlaceLabel } from '@/hooks/useNames';
 import { hazardLabel, quantityLabel } from './container-labels';
 import { ContainerBadges } from './ContainerBadges';
 
-export function ContainerCard({ container }: { container: Container }): ReactElement {
+export const ContainerCard = memo(function ContainerCard({
+  container,
+}: {
+  container: Container;
+}): ReactElement {
   const cas = container.cas ? ` · CAS ${container.cas}` : '';
   return (
     <RowCard
@@ -27,4 +31,4 @@ export function ContainerCard({ container }: { container: Container }): ReactEle
       onPress={() => router.push(`/containers/${container.id}`)}
     />
   );
-}
+});

@@ -1,6 +1,13 @@
 // A list of cards that says why it is empty: still loading, filtered out, or nothing added yet.
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { LoadingBlocks } from '@/components/ui/LoadingBlocks';
@@ -19,6 +26,9 @@ interface Props<Item> {
   footer?: ReactElement | null;
 }
 
+/** FlashList lays out every row that it is given, so it is given more as it is scrolled. */
+const ROWS_AT_A_TIME = 200;
+
 export function RecordList<Item extends { id: string }>({
   items,
   card,
@@ -30,6 +40,10 @@ export function RecordList<Item extends { id: string }>({
 }: Props<Item>): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
+  const [reached, setReached] = useState({ viewKey, rows: ROWS_AT_A_TIME });
+  const rows = reached.viewKey === viewKey ? reached.rows : ROWS_AT_A_TIME;
+  const data = useMemo(() => items.slice(0, rows), [items, rows]);
+  const hasMore = rows < items.length;
   const nothing = onClearFilters ? (
     <EmptyState
       icon="search"
@@ -43,12 +57,14 @@ export function RecordList<Item extends { id: string }>({
   return (
     <List
       ref={list}
-      data={items}
+      data={data}
+      onEndReached={() => hasMore && setReached({ viewKey, rows: rows + ROWS_AT_A_TIME })}
+      onEndReachedThreshold={4}
       keyExtractor={item => item.id}
       renderItem={({ item }) => card(item)}
       onRefresh={syncNow}
       header={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={hasMore ? null : footer}
       empty={useIsLoading() ? <LoadingBlocks /> : nothing}
     />
   );
