@@ -1,0 +1,103 @@
+// A critical issue reaches the managers. A test can't tap the system's notification, so the
+// browser's Notification is replaced by one that keeps what it was asked to show.
+import { expect, FIXED_USERS, test } from './support/campus-set-up';
+import { button } from './support/run';
+
+const answering = answer => context =>
+  context.addInitScript(permission => {
+    window.raised = [];
+    window.timesAsked = 0;
+    window.Notification = class extends EventTarget {
+      static permission = permission;
+      static async requestPermission() {
+        window.timesAsked += 1;
+        return permission;
+      }
+      constructor(title, { body }) {
+        super();
+        window.raised.push(Object.assign(this, { title, body }));
+      }
+      close() {}
+    };
+  }, answer);
+
+const raisedOn = page => page.evaluate(() => window.raised.map(({ title, body }) => [title, body]));
+
+async function reportCritical(server, title) {
+  const { id: building_id } = await server.put('buildings', { name: 'Science Hall', code: 'SCI' });
+  return server.put('issues', { title, severity: 'critical', building_id }, server.technician);
+}
+
+const expectDelivered = server =>
+  expect
+    .poll(() => server.list('notifications'))
+    .toMatchObject([{ delivered_at: expect.any(String) }]);
+
+const storedManager = async server =>
+  (await server.list('users')).find(user => user.id === FIXED_USERS.manager.id);
+
+test('acceptance check 10: a technician’s critical issue is pushed to a manager, and a tap opens it', async ({
+  openAs,
+  server,
+}) => {
+  const building = await server.put('buildings', { name: 'Science Hall', code: 'SCI' });
+  const manager = await openAs('manager', '/overview', answering('granted'));
+  await expect.poll(() => storedManager(server)).toMatchObject({ push_token: expect.any(String) });
+
+  const technician = await openAs(
+    'technician',
+    `/issue-form?building_id=${building.id}`,
+    answering('granted')
+  );
+  await technician.getByLabel('Title').fill('Gas leak');
+  await technician.getByRole('radio', { name: 'Critical' }).click();
+  await technician.getByRole('button', { name: /^(Save|Submit|Report)/ }).click();
+
+  await expect
+    .poll(() => raisedOn(manager))
+    .toEqual([['Critical issue: Gas leak', 'Science Hall']]);
+  await manager.evaluate(() => window.raised[0].dispatchEvent(new Event('click')));
+  await expect(manager.getByRole('heading', { name: 'Gas leak' })).toBeVisible();
+  await expect(button(manager, 'Open critical issue')).toBeHidden();
+  expect(await technician.evaluate(() => [window.timesAsked, window.raised.length])).toEqual([
+    0, 0,
+  ]);
+
+  await expectDelivered(server);
+  await manager.goto('/app/overview');
+  await expect(button(manager, 'Critical: 1')).toBeVisible();
+  expect(await raisedOn(manager)).toEqual([]);
+});
+
+test('with notifications denied, a waiting critical issue shows in the app and the lists work', async ({
+  openAs,
+  server,
+}) => {
+  await reportCritical(server, 'Gas leak');
+  const page = await openAs('manager', undefined, answering('denied'));
+  await expect(page.getByRole('alert')).toContainText('Critical issue: Gas leak');
+  await button(page, 'Open critical issue').click();
+  await expect(page.getByRole('heading', { name: 'Gas leak' })).toBeVisible();
+  expect(await raisedOn(page)).toEqual([]);
+  await expectDelivered(server);
+  expect((await storedManager(server)).push_token).toBeNull();
+
+  await page.goto('/app/issues');
+  await expect(page.getByRole('button', { name: /Gas leak/ })).toBeVisible();
+  await page.goto('/app/profile');
+  await expect(page.getByText('This device doesn’t allow notifications')).toBeVisible();
+});
+
+test('a manager who turned notifications off is not told', async ({ openAs, server }) => {
+  const page = await openAs('manager', '/profile', answering('granted'));
+  await expect.poll(() => storedManager(server)).toMatchObject({ push_token: expect.any(String) });
+  await page.getByRole('switch', { name: 'Notifications' }).click();
+  await expect
+    .poll(() => storedManager(server))
+    .toMatchObject({ notifications_enabled: false, push_token: null });
+
+  await reportCritical(server, 'Gas leak');
+  await expectDelivered(server);
+  expect(await raisedOn(page)).toEqual([]);
+  await expect(button(page, 'Open critical issue')).toBeHidden();
+});
