@@ -28,6 +28,7 @@ export function campusOn(today) {
   const tables = () => tablesOver(records);
   const series = task => [...tables().tasks.where('series_id', task.series_id)];
   return {
+    manager: actor,
     ana,
     ben,
     add,
