@@ -2,6 +2,7 @@
 import type { Place, User } from '@campus-safety/domain';
 import { useMemo } from 'react';
 import type { Option } from '@/components/ui/options';
+import { countOf } from '@/lib/format';
 import { ROLE_LABELS } from '@/lib/labels';
 import { byName, sortedBy } from '@/lib/natural-order';
 import { placeLabel, roomLabel, walkingKey } from '@/lib/places';
@@ -58,5 +59,21 @@ export function useRoomOptions(buildingId: string | null | undefined): Option[] 
         description: room.floor ? `Floor ${room.floor}` : undefined,
       })),
     [rooms, buildingId]
+  );
+}
+
+/** Templates that aren't archived, and `alsoId` if it is one that is. */
+export function useTemplateOptions(alsoId?: string | null): Option[] {
+  const templates = useTable('templates');
+  return useMemo(
+    () =>
+      byName(templates.all().filter(({ id, archived }) => !archived || id === alsoId)).map(
+        ({ id, name, items }) => ({
+          value: id,
+          label: name,
+          description: countOf(items.length, 'item'),
+        })
+      ),
+    [templates, alsoId]
   );
 }

@@ -1,11 +1,19 @@
 // The state of syncing, and what the user can do about it.
 import { recordKey, type Resource } from '@campus-safety/domain';
-import type { OutboxItem } from '@/services/sync/outbox-item';
+import { withDependants, type OutboxItem } from '@/services/sync/outbox-item';
+import type { FirstSyncProgress } from '@/services/sync/puller';
 import type { Connection } from '@/services/sync/snapshot';
 import { workspace } from '@/services/workspace.service';
 import { useRecordsStore } from '@/store/records.store';
 
 export const useConnection = (): Connection => useRecordsStore(state => state.connection);
+
+export const useSyncedAt = (): string | null => useRecordsStore(state => state.syncedAt);
+
+export const useFirstSync = (): FirstSyncProgress | null =>
+  useRecordsStore(state => state.firstSync);
+
+export const useIsStorageFailing = (): boolean => useRecordsStore(state => state.isStorageFailing);
 
 export const useOutbox = (): readonly OutboxItem[] => useRecordsStore(state => state.outbox);
 
@@ -36,3 +44,8 @@ export const retryItem = (itemId: string, corrections?: object): Promise<void> =
   workspace().engine.retry(itemId, corrections);
 
 export const discardItem = (itemId: string): Promise<void> => workspace().engine.discard(itemId);
+
+/** The item and those that Discard would take with it. */
+export const itemsLostWith = ({ id }: OutboxItem): OutboxItem[] => [
+  ...withDependants(useRecordsStore.getState().outbox, item => item.id === id),
+];

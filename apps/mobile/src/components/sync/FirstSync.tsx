@@ -5,13 +5,12 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useAction } from '@/hooks/useSave';
-import { syncNow, useConnection } from '@/hooks/useSync';
+import { syncNow, useConnection, useFirstSync } from '@/hooks/useSync';
 import { countOf } from '@/lib/format';
 import { signOut } from '@/services/session.service';
-import { useRecordsStore } from '@/store/records.store';
 
 export function FirstSync(): ReactElement {
-  const progress = useRecordsStore(state => state.firstSync);
+  const progress = useFirstSync();
   const isCutOff = useConnection() !== 'online';
   const [retry, isRetrying] = useAction(syncNow);
   const [leave] = useAction(signOut);

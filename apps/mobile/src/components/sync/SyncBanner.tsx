@@ -1,9 +1,57 @@
-// The strip under every header while there is no connection.
+// The strip under every header while the connection or the device's storage is in trouble.
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/ui/Notice';
-import { useConnection } from '@/hooks/useSync';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useConnection, useIsStorageFailing } from '@/hooks/useSync';
+import { surfaces } from '@/theme/surfaces';
+import { spacing, tones, type Tone } from '@/theme/tokens';
 
-export function SyncBanner(): ReactElement | null {
-  if (useConnection() === 'online') return null;
-  return <Notice tone="amber" icon="cloud-offline" message="Offline. Your work is saved here." />;
+const CUT_OFF = {
+  offline: 'Offline. Your work is saved on this device.',
+  unreachable: 'Can’t reach the server. Your work is saved here.',
+};
+
+function Strip({ tone, icon, text }: { tone: Tone; icon: IconName; text: string }): ReactElement {
+  useAnnouncement(text);
+  return (
+    <View role="status" style={{ backgroundColor: tones[tone].fill }}>
+      <View style={[surfaces.column, styles.strip]}>
+        <Icon name={icon} size={16} color={tones[tone].text} />
+        <Text variant="captionStrong" tone={tone} style={styles.text}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
 }
+
+export function SyncBanner(): ReactElement {
+  const connection = useConnection();
+  return (
+    <>
+      {connection !== 'online' && (
+        <Strip tone="amber" icon="cloud-offline" text={CUT_OFF[connection]} />
+      )}
+      {useIsStorageFailing() && (
+        <Strip
+          tone="red"
+          icon="save"
+          text="This device’s storage is full. Free some space, then reopen the app."
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+});

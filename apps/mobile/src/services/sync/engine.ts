@@ -114,13 +114,16 @@ export class SyncEngine {
         .filter(item => item.id === itemId && item.rejection)
         .map(({ rejection, ...item }) => {
           const payload = { ...item.payload, ...corrections };
-          const uploads = photoIdsIn(payload).filter(id => onDevice.includes(id));
+          // A photo that is missing stays listed, so that the user is offered to leave it out.
+          const uploads = photoIdsIn(payload).filter(
+            id => onDevice.includes(id) || item.uploads.includes(id)
+          );
           return { ...item, id: this.ports.newId(), attempts: 0, payload, uploads };
         }),
     }));
     this.sender.forgetUploads();
     this.publish();
-    await this.sending.run();
+    void this.sending.run();
   }
 
   /** Drops a rejected item and all that builds on it. */

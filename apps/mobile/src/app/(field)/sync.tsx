@@ -1,0 +1,2 @@
+// Sync.
+export { SyncScreen as default } from '@/components/sync/SyncScreen';

@@ -1,0 +1,60 @@
+// What every browser test starts with: its own server, and a way to open devices on it.
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { PHONE } from './browser';
+import { campusOn, type Campus } from './campus';
+import { PASSWORD, startStandIn, type StandIn, type StandInOptions } from './stand-in';
+
+export { expect };
+
+export const homeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });
+
+/** Signs in on the Sign in screen, and waits for Home. */
+export async function signIn(page: Page, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(homeTab(page)).toBeVisible();
+}
+
+interface Fixtures {
+  /** Set with `test.use`, to give the campus a time zone or the server a clock. */
+  serverOptions: StandInOptions;
+  server: StandIn;
+  campus: Campus;
+  /** A browser context of its own, on a blank page. `page.goto('/app/...')` goes to `server`. */
+  newDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  /** A new device on Home, signed in as `server.manager` or the like. */
+  deviceOf: (who: { user: { email: string } }, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  serverOptions: [{}, { option: true }],
+  server: async ({ serverOptions }, provide) => {
+    const server = await startStandIn({ ...serverOptions, listen: true });
+    await provide(server);
+    await server.close();
+  },
+  campus: ({ server }, provide) => provide(campusOn(server)),
+  newDevice: async ({ browser, server }, provide) => {
+    const pages: Page[] = [];
+    const crashes: Error[] = [];
+    await provide(async options => {
+      // Only the tests of opening with no network need the whole app to be kept.
+      const defaults = { ...PHONE, baseURL: server.url, serviceWorkers: 'block' as const };
+      const context = await browser.newContext({ ...defaults, ...options });
+      context.setDefaultTimeout(30_000);
+      context.on('weberror', error => crashes.push(error.error()));
+      pages.push(await context.newPage());
+      return pages.at(-1)!;
+    });
+    await Promise.all(pages.map(page => page.context().close()));
+    expect(crashes).toEqual([]);
+  },
+  deviceOf: ({ newDevice }, provide) =>
+    provide(async ({ user }, options) => {
+      const page = await newDevice(options);
+      await page.goto('/app/');
+      await signIn(page, user.email);
+      return page;
+    }),
+});
