@@ -2,6 +2,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SyncPill } from '@/components/sync/SyncPill';
 import { Avatar } from '@/components/ui/Avatar';
 import { Logo } from '@/components/ui/Logo';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -16,6 +17,7 @@ export function HomeBar(): ReactElement {
     <>
       <Logo />
       <ScreenTitle title="Campus Safety" subtitle={useInstitution().name} variant="title" />
+      <SyncPill />
       <Touchable aria-label="Profile" onPress={() => router.push('/profile')} style={styles.avatar}>
         <Avatar name={name} />
       </Touchable>
