@@ -199,3 +199,15 @@ test('search and the room and hazard filters narrow the list', async ({
   await button(page, 'Apply').click();
   await listed.toEqual(['Methanol']);
 });
+
+test('a long list scrolls to its last container', async ({ deviceOf, server, campus }) => {
+  const { stock } = await addRooms(campus);
+  await Promise.all(Array.from({ length: 450 }, (_, index) => stock(`Buffer ${index + 1}`)));
+  const page = await deviceOf(server.technician);
+  await page.getByRole('tab', { name: 'Inventory' }).click();
+  await card(page, 'Buffer 1').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    expect(await card(page, 'Buffer 450').count()).toBe(1);
+  }).toPass({ intervals: [100] });
+});
