@@ -30,12 +30,15 @@ const NOT_INHERITED =
 const inherited = Object.entries(process.env).filter(([key]) => !NOT_INHERITED.test(key));
 const env = { ...Object.fromEntries(inherited), HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'warn' };
 
+// Where the SQLite driver has to be compiled, optimising it would take minutes at each install.
+const QUICK_COMPILE = { CFLAGS: '-O0', CXXFLAGS: '-O0', JOBS: 'max' };
+
 async function check(source) {
   announce(`Installing from ${source}.`);
   const cwd = path.join(scratch, source);
   fs.mkdirSync(cwd);
   fs.writeFileSync(path.join(cwd, 'package.json'), '{ "private": true }');
-  npm(['install', SOURCES[source]()], { cwd, env });
+  npm(['install', SOURCES[source]()], { cwd, env: { ...env, ...QUICK_COMPILE } });
 
   const command = path.join(cwd, 'node_modules/.bin', name);
   const ask = (...args) => run(command, args, { cwd, env, stdio: ['ignore', 'pipe', 'inherit'] });

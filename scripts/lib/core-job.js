@@ -64,7 +64,8 @@ async function inspect(page, url) {
   await press('Pass');
   await press('Submit');
   // The service worker becomes ready only if every file of the build is there to be cached.
-  await page.waitForFunction('navigator.serviceWorker.controller');
+  const isCached = () => page.evaluate('navigator.serviceWorker.controller !== null');
+  await expect.poll(isCached, { timeout: 60_000 }).toBe(true);
 }
 
 async function doCoreJob(url, setUpToken) {
