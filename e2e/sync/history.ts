@@ -58,6 +58,8 @@ export class History {
       this.finishedHere.set(device, finished);
       device.network.mishapFor = () => mishaps.shift();
       device.onSnapshot = () => {
+        // Until then the app shows only the first sync's progress.
+        if (!device.snapshot.isHomeReady) return;
         // A rejection rightly undoes what the device foresaw.
         if (device.rejected.length > 0) finished.clear();
         const tasks = [...finished].map(id => device.tables.tasks.get(id));

@@ -1,6 +1,6 @@
 // The signed-in user's route for today, and starting a stop on it.
 import { startOfDay, type Inspection, type Task } from '@campus-safety/domain';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { isDraftOf, planDay, type DayRecords, type DayRoute } from '@/lib/day-route';
@@ -43,7 +43,7 @@ async function draftIdFor(task: Task, userId: string): Promise<string> {
   const begun = inspections.all().find(isTheirs);
   if (begun) return begun.id;
 
-  const id = randomUUID();
+  const id = newId();
   const template = templates.get(task.template_id);
   await saveRecord('inspections', id, {
     task_id: task.id,

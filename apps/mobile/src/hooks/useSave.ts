@@ -1,6 +1,6 @@
 // Writes to the outbox, and shows why when a write is refused.
 import { Refusal, type Change, type Resource } from '@campus-safety/domain';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import type { Edit } from '@/services/sync/enqueue';
@@ -20,7 +20,7 @@ export const deleteRecord = (resource: Resource, id: string): Promise<Change[]> 
   saveEdits([{ resource, id, fields: null }]);
 
 /** A form's id for the record that it creates. It holds, so a second tap can't make a second one. */
-export const useNewId = (): string => useState(randomUUID)[0];
+export const useNewId = (): string => useState(newId)[0];
 
 export const showFailure = (error: unknown): void => showToast((error as Error).message, 'error');
 

@@ -1,6 +1,6 @@
 // The browser's IndexedDB, owned by one tab at a time. The newest tab takes it, and from then on
 // an older tab's writes fail, so two tabs can never overwrite each other's outbox.
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 
 interface Schema extends DBSchema {
@@ -12,7 +12,7 @@ type Store = 'values' | 'photos';
 
 const NAME = 'campus-safety';
 const OWNER_KEY = 'owner';
-const thisTab = randomUUID();
+const thisTab = newId();
 
 export const tabChannel = new BroadcastChannel(NAME);
 

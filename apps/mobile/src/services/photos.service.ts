@@ -1,12 +1,12 @@
 // Keeps new photos on the device, and fetches those that others took.
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { callApi } from './api.service';
 import { workspace } from './workspace.service';
 
 /** Returns the id under which the photo is attached and, later, uploaded. */
 export async function keepPhoto(jpegUri: string): Promise<string> {
   const { engine, photos } = workspace();
-  const id = randomUUID();
+  const id = newId();
   await engine.withRoom(() => photos.keep(id, jpegUri));
   return id;
 }

@@ -1,6 +1,6 @@
 // The signed-in user's records and photos on this device, open for as long as their session is.
 import type { Session, User } from '@campus-safety/domain';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { useRecordsStore } from '@/store/records.store';
 import { followCampusDate } from '@/store/today.store';
 import { callApi } from './api.service';
@@ -42,7 +42,7 @@ export async function openWorkspace(
       storage: deviceStorage,
       photos,
       now: () => new Date().toISOString(),
-      newId: randomUUID,
+      newId,
     },
     snapshot => {
       useRecordsStore.setState(snapshot);

@@ -1,7 +1,7 @@
 // An issue's comments, oldest first, and the box for another.
 import { commentFields, type Issue } from '@campus-safety/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { TextField } from '@/components/form/TextField';
@@ -23,7 +23,7 @@ export function IssueComments({ issue }: { issue: Issue }): ReactElement {
   });
   useLeaveGuard(form.formState.isDirty);
   const [add, isAdding] = useSubmit(form, async comment => {
-    await saveRecord('comments', randomUUID(), comment);
+    await saveRecord('comments', newId(), comment);
     form.reset();
   });
   return (

@@ -1,7 +1,7 @@
 // Adds one room or a whole building's worth, typed or pasted one a line.
 import { invalid, roomFields, type Building } from '@campus-safety/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -55,7 +55,7 @@ function AddRoomsForm({ building }: { building: Building }): ReactElement {
     await saveEdits(
       rooms.map(room => ({
         resource: 'rooms',
-        id: randomUUID(),
+        id: newId(),
         fields: { ...room, building_id: building.id },
       }))
     );
@@ -82,7 +82,7 @@ function AddRoomsForm({ building }: { building: Building }): ReactElement {
         name="lines"
         kind="multiline"
         label="Rooms"
- numberOfLines={7}
+        numberOfLines={7}
         placeholder={'Such as:\n101\n102\nLoading dock'}
         hint={`One a line, up to ${countOf(MOST_PASTED_ROOMS, 'room')} at a time. From a spreadsheet, paste the column of rooms, with their floors beside it if you like.`}
       />

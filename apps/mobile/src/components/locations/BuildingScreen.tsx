@@ -109,7 +109,12 @@ function BuildingRooms({ building }: { building: Building }): ReactElement {
           <RowCard
             title={room.label}
             subtitle={room.description}
-            trailing={<Row><SyncBadge resource="rooms" id={room.value} /><Icon name="pencil" /></Row>}
+            trailing={
+              <Row>
+                <SyncBadge resource="rooms" id={room.value} />
+                <Icon name="pencil" />
+              </Row>
+            }
             onPress={() => router.push(`/locations/room-form?id=${room.value}`)}
             actions={
               <IconButton

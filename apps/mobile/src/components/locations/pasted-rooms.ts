@@ -133,7 +133,9 @@ function readRoom(
 function refuseLoneFloor(lines: readonly Line[]): void {
   const pair = lines.find(({ cells }) => cells.filter(Boolean).length === 2);
   const floorColumn = pair?.cells.findLastIndex(Boolean);
-  const lone = lines.find(({ cells }) => cells.findIndex(Boolean) === floorColumn && cells.filter(Boolean).length === 1);
+  const lone = lines.find(
+    ({ cells }) => cells.findIndex(Boolean) === floorColumn && cells.filter(Boolean).length === 1
+  );
   if (lone) throw new LineProblem(lone.number, 'it has a floor but no room.');
 }
 

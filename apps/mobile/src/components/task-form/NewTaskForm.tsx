@@ -1,7 +1,7 @@
 // Schedules one task, or one series for each of many places.
 import { taskFields, type Place } from '@campus-safety/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
@@ -40,7 +40,7 @@ export function NewTaskForm(): ReactElement {
   const [submit, isSaving] = useSubmit(form, async values => {
     const fields = withoutUnusedTemplate(values);
     const edits = (places.length > 0 ? places : [NOWHERE]).map(place => {
-      const id = ids.current.get(placeId(place)) ?? randomUUID();
+      const id = ids.current.get(placeId(place)) ?? newId();
       ids.current.set(placeId(place), id);
       return { resource: 'tasks' as const, id, fields: { ...fields, ...place } };
     });

@@ -1,6 +1,6 @@
 // "Couldn't do it": one tap for the reason, with an optional note. The task stays due.
 import type { AttemptReason } from '@campus-safety/domain';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextBox } from '@/components/form/TextBox';
@@ -25,7 +25,7 @@ export function CouldNotDo({ taskId, onRecorded }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [note, setNote] = useState('');
   const [record] = useAction(async (reason: AttemptReason) => {
-    await saveRecord('task_attempts', randomUUID(), { task_id: taskId, reason, note });
+    await saveRecord('task_attempts', newId(), { task_id: taskId, reason, note });
     setIsOpen(false);
     setNote('');
     await onRecorded?.();

@@ -3,7 +3,7 @@ import {
   STARTER_TEMPLATES,
   type StarterTemplate,
 } from '@campus-safety/domain/src/starter-templates';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -18,9 +18,9 @@ import { showToast } from '@/store/feedback.store';
 import { spacing } from '@/theme/tokens';
 
 async function addStarter({ name, items }: StarterTemplate): Promise<void> {
-  await saveRecord('templates', randomUUID(), {
+  await saveRecord('templates', newId(), {
     name,
-    items: items.map(text => ({ id: randomUUID(), text })),
+    items: items.map(text => ({ id: newId(), text })),
   });
   showToast(`${name} added. Open it to make it your own.`);
 }

@@ -1,6 +1,6 @@
 // A template while it is edited: rows that may be blank, each keeping its item's id.
 import { field, LIMITS, templateFields, templateItems } from '@campus-safety/domain';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import * as z from 'zod';
 
 export interface DraftItem {
@@ -16,7 +16,7 @@ export const templateDraft = z.object({
     .pipe(templateItems),
 });
 
-export const newItem = (text = ''): DraftItem => ({ id: randomUUID(), text });
+export const newItem = (text = ''): DraftItem => ({ id: newId(), text });
 
 const LIST_MARK = /^\s*([-–•*☐□]|\d{1,3}[.)])\s+/;
 

@@ -1,7 +1,7 @@
 // Invites a person by e-mail, and shows the link when it has to be handed over.
 import { inviteRequest, type InviteAnswer } from '@campus-safety/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { FailureNotice } from '@/components/account/FailureNotice';
@@ -61,7 +61,7 @@ function InviteForm({ onInvited }: { onInvited: (answer: InviteAnswer) => void }
 
   const { submit, isSubmitting, failure } = useServerSubmit(form, async request => {
     const sent = JSON.stringify(request);
-    const key = keys.get(sent) ?? randomUUID();
+    const key = keys.get(sent) ?? newId();
     keys.set(sent, key);
     onInvited(await inviteUser(request, key));
     void syncNow();

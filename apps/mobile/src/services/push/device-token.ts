@@ -1,5 +1,5 @@
 // This device's push token. With no vendor to issue one, the device makes its own and keeps it.
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { deviceStorage } from '../device-storage';
 
 const TOKEN_KEY = 'push-token';
@@ -7,7 +7,7 @@ const TOKEN_KEY = 'push-token';
 export async function deviceToken(): Promise<string> {
   const [stored] = await deviceStorage.read([TOKEN_KEY]);
   if (stored) return stored;
-  const token = randomUUID();
+  const token = newId();
   await deviceStorage.write([[TOKEN_KEY, token]]);
   return token;
 }

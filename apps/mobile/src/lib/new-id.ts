@@ -1,0 +1,2 @@
+// Ids for new records, made on the device so that they can be created offline.
+export { randomUUID as newId } from 'expo-crypto';
