@@ -42,7 +42,9 @@ export class FaultSwitch {
       const fault = typeof this.rule === 'function' ? this.rule(request) : this.rule;
       if (!fault) return;
       chosen.set(request, fault);
-      return this.misbehave(fault, request, reply);
+      // An HTTP answer to a WebSocket would leave its socket open for good.
+      const dropsSocket = request.headers.upgrade && fault !== 'slow';
+      return this.misbehave(dropsSocket ? 'offline' : fault, request, reply);
     };
     // A network's faults come before the token is checked; the others wait to see the body.
     app.addHook('onRequest', async (request, reply) =>

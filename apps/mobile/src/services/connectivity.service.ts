@@ -15,8 +15,12 @@ export function watchConnectivity(
   token: string
 ): () => void {
   let closeLive: (() => void) | undefined;
-  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+  let network: string | false | undefined;
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected, type }) => {
     const isOnline = isConnected !== false;
+    // NetInfo also reports changes of signal strength.
+    if (network === (isOnline && type)) return;
+    network = isOnline && type;
     engine.setOnline(isOnline);
     // A socket doesn't survive a change of network, and may take minutes to find out.
     closeLive?.();
