@@ -12,6 +12,8 @@ export const LIMITS = {
   photoLongSide: 2000,
   skipDays: 366,
   skipRanges: 10,
+  repeatChanges: 60,
+  repeatsAhead: 520,
   catchUpYears: 5,
   holdersListed: 50,
   itemsPerPush: 200,

@@ -1,6 +1,6 @@
 // When tasks are due: overdue, late, and the dates on which a series repeats.
 import { dateIn, plusDays, plusMonths } from './calendar';
-import type { Repeat, Skip, Task } from './schemas/tasks';
+import type { PlanField, Repeat, RepeatChange, Skip, Task } from './schemas/tasks';
 
 export const isUnfinished = (task: Pick<Task, 'status'>): boolean =>
   task.status === 'open' || task.status === 'in_progress';
@@ -21,17 +21,55 @@ export function* repeatDates(date: string, repeat: Repeat): Generator<string, vo
   for (let next = nextDueDate(date, repeat); ; next = nextDueDate(next, repeat)) yield next;
 }
 
-export const plannedDate = (task: Task): string => task.planned_date ?? task.due_date;
+/** When one task of a series is due and whose it is, whether or not it has been made yet. */
+export type Plan = Pick<Task, PlanField | 'sequence' | 'planned_date' | 'usual_assignee_id'>;
 
-export const usualAssigneeId = (task: Task): string => task.usual_assignee_id ?? task.assignee_id;
+export const plannedDate = (plan: Plan): string => plan.planned_date ?? plan.due_date;
+
+export const usualAssigneeId = (plan: Plan): string => plan.usual_assignee_id ?? plan.assignee_id;
+
+export const changesAhead = (task: Task): RepeatChange[] => task.repeat_changes ?? [];
+
+/** The repeats after a task, skipped ones included, with the changes that wait for them. */
+export function* comingRepeats(task: Task): Generator<Plan, void, void> {
+  if (task.repeat === 'none') return;
+  const usual = { due_date: plannedDate(task), assignee_id: usualAssigneeId(task) };
+  for (let sequence = task.sequence + 1; ; sequence++) {
+    usual.due_date = nextDueDate(usual.due_date, task.repeat);
+    const once: Partial<typeof usual> = {};
+    for (const change of changesAhead(task)) {
+      if (change.sequence !== sequence) continue;
+      (change.only_this_time ? once : usual)[change.field] = change.value;
+    }
+    const { due_date, assignee_id } = { ...usual, ...once };
+    yield {
+      sequence,
+      due_date,
+      assignee_id,
+      planned_date: due_date === usual.due_date ? null : usual.due_date,
+      usual_assignee_id: assignee_id === usual.assignee_id ? null : usual.assignee_id,
+    };
+  }
+}
+
+/** The coming repeats up to the first that lies past every waiting change. */
+export function repeatsThroughChanges(task: Task): Plan[] {
+  const last = 1 + Math.max(task.sequence, ...changesAhead(task).map(({ sequence }) => sequence));
+  const repeats: Plan[] = [];
+  for (const repeat of comingRepeats(task)) {
+    repeats.push(repeat);
+    if (repeat.sequence === last) break;
+  }
+  return repeats;
+}
 
 export const skipCovering = (skips: readonly Skip[], date: string): Skip | undefined =>
   skips.find(skip => skip.from <= date && date <= skip.to);
 
 /** The dates on which an unfinished task's series will be due after it, less those it skips. */
 export function* comingDates(task: Task): Generator<string, void, void> {
-  for (const date of repeatDates(plannedDate(task), task.repeat)) {
-    if (!skipCovering(task.skips, date)) yield date;
+  for (const { due_date } of comingRepeats(task)) {
+    if (!skipCovering(task.skips, due_date)) yield due_date;
   }
 }
 

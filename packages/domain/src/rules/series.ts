@@ -2,9 +2,10 @@
 import { earlierOf, plusDays, plusMonths } from '../calendar';
 import { LIMITS } from '../limits';
 import { conflict, invalid } from '../refusal';
-import { isBehind, nextDueDate, plannedDate, skipCovering, usualAssigneeId } from '../schedule';
+import { changesAhead, comingRepeats, isBehind, plannedDate, skipCovering } from '../schedule';
 import type { Skip, Task } from '../schemas/tasks';
 import { derivedId, type Ledger, type Steps } from './ledger';
+import { withChangesAhead } from './repeat-changes';
 
 /** What a task starts without, whether it is the first of its series or a later one. */
 export const UNTOUCHED = {
@@ -46,25 +47,27 @@ export const asCancelled = (
 /** Stores a finished task, then each skipped date after it, then the series' next open task. */
 export function* finishAndRepeat(ledger: Ledger, finished: Task): Steps<void> {
   ledger.put('tasks', finished);
-  if (finished.repeat === 'none') return;
+  const [repeat] = comingRepeats(finished);
+  if (!repeat) return;
   let id = nextTaskId(finished.id);
   // A client could have used this id for a task of its own, which must not be overwritten.
   while (yield* ledger.get('tasks', id)) id = derivedId(`taken/${id}`);
 
-  const due_date = nextDueDate(plannedDate(finished), finished.repeat);
-  const assignee_id = usualAssigneeId(finished);
+  const changes = changesAhead(finished).filter(({ sequence }) => sequence > repeat.sequence);
+  // A moved repeat can fall before the ones ahead of it, so a skip is kept while any may need it.
+  const earliest = changes
+    .flatMap(({ field, value }) => (field === 'due_date' ? [value] : []))
+    .reduce(earlierOf, earlierOf(plannedDate(repeat), repeat.due_date));
   const next: Task = {
-    ...finished,
+    ...withChangesAhead(finished, changes),
     ...UNTOUCHED,
+    ...repeat,
     id,
-    due_date,
-    assignee_id,
-    sequence: finished.sequence + 1,
-    past_assignee_ids: pastAssignees(finished, assignee_id),
-    skips: finished.skips.filter(skip => skip.to >= due_date),
+    past_assignee_ids: pastAssignees(finished, repeat.assignee_id),
+    skips: finished.skips.filter(skip => skip.to >= earliest),
     previous_inspection_id: finished.inspection_id ?? finished.previous_inspection_id,
   };
-  yield* storeOrSkip(ledger, next, skipCovering(next.skips, due_date));
+  yield* storeOrSkip(ledger, next, skipCovering(next.skips, next.due_date));
 }
 
 function* storeOrSkip(ledger: Ledger, task: Task, skip: Skip | undefined): Steps<void> {
@@ -72,8 +75,21 @@ function* storeOrSkip(ledger: Ledger, task: Task, skip: Skip | undefined): Steps
   else ledger.put('tasks', task);
 }
 
+type DateRange = Pick<Skip, 'from' | 'to'>;
+
+const skipsBeside = (task: Task, range: DateRange): Skip[] =>
+  task.skips.filter(({ from, to }) => from !== range.from || to !== range.to);
+
+export function withoutSkip(task: Task, range: DateRange): Task {
+  const skips = skipsBeside(task, range);
+  if (skips.length === task.skips.length && range.to < plannedDate(task)) {
+    throw conflict(`“${task.title}” has already skipped these dates, and that is final.`);
+  }
+  return { ...task, skips };
+}
+
 export function* skipDates(ledger: Ledger, task: Task, skip: Skip): Steps<void> {
-  const others = task.skips.filter(({ from, to }) => from !== skip.from || to !== skip.to);
+  const others = skipsBeside(task, skip);
   if (others.length >= LIMITS.skipRanges) {
     throw invalid('skip', `A series holds at most ${LIMITS.skipRanges} ranges to skip.`);
   }

@@ -1,9 +1,17 @@
 // A manager's edits to a task: its fields, for this time only or from now on.
 import { conflict, parseOrRefuse } from '../refusal';
-import { nextDueDate, plannedDate, usualAssigneeId } from '../schedule';
-import { taskFields, taskShape, type Task, type TaskFields } from '../schemas/tasks';
+import { changesAhead, nextDueDate, plannedDate, usualAssigneeId } from '../schedule';
+import {
+  PLAN_FIELDS,
+  taskFields,
+  taskShape,
+  type PlanField,
+  type Task,
+  type TaskFields,
+} from '../schemas/tasks';
 import { checkAssignee, checkLink, readPlacedFields } from './common';
 import type { Ledger, Steps } from './ledger';
+import { replaces, withChangesAhead, withRepeatChanged } from './repeat-changes';
 import { pastAssignees, UNTOUCHED } from './series';
 
 export type Edits = Partial<Record<keyof TaskFields, unknown>>;
@@ -44,12 +52,20 @@ export function* editedTask(
   onlyThisTime: boolean
 ): Steps<Task> {
   const fields = yield* readTaskFields(ledger, edits, task);
-  const remembered = (key: 'due_date' | 'assignee_id', usual: string): string | null =>
+  const remembered = (key: PlanField, usual: string): string | null =>
     fields.repeat === 'none' || fields[key] === usual || (key in edits && !onlyThisTime)
       ? null
       : usual;
+  const made = PLAN_FIELDS.filter(field => field in edits).map(field => ({
+    field,
+    sequence: task.sequence,
+    only_this_time: onlyThisTime,
+  }));
+  // With another step between them, the coming repeats are no longer the ones that were changed.
+  const waiting = fields.repeat === task.repeat ? changesAhead(task) : [];
+  const kept = waiting.filter(older => !made.some(change => replaces(change, older)));
   return {
-    ...task,
+    ...withChangesAhead(task, kept),
     ...fields,
     planned_date: remembered('due_date', plannedDate(task)),
     usual_assignee_id: remembered('assignee_id', usualAssigneeId(task)),
@@ -81,6 +97,30 @@ export function carriedForward(
   }
   return { ...edits, due_date };
 }
+
+/** Changes the repeat at `sequence`, which the series may have reached or passed by now. */
+export function* withChangeAt(
+  ledger: Ledger,
+  unfinished: Task,
+  sequence: number,
+  values: Partial<Record<PlanField, string>>,
+  onlyThisTime: boolean
+): Steps<Task> {
+  if (sequence === unfinished.sequence) {
+    return yield* editedTask(ledger, unfinished, values, onlyThisTime);
+  }
+  if (sequence < unfinished.sequence) {
+    if (onlyThisTime) throw conflict(`That repeat of “${unfinished.title}” is already finished.`);
+    const carried = carriedForward(values, { ...unfinished, sequence }, unfinished, false);
+    return yield* editedTask(ledger, unfinished, carried, false);
+  }
+  if (unfinished.repeat === 'none') throw noRepeatsRefusal(unfinished);
+  yield* checkAssignee(ledger, { assignee_id: values.assignee_id ?? null }, undefined);
+  return withRepeatChanged(unfinished, sequence, values, onlyThisTime);
+}
+
+export const noRepeatsRefusal = (task: Task): Error =>
+  conflict(`“${task.title}” has no more repeats.`);
 
 export const finalRefusal = (task: Task): Error =>
   conflict(`“${task.title}” was already ${task.status}, and that is final.`);

@@ -7,13 +7,22 @@ import { isUnfinished } from '../schedule';
 import { taskActions, taskAttemptFields, type Task } from '../schemas/tasks';
 import { appendOnly, requireManager, type Rules } from './common';
 import type { Ledger, Steps } from './ledger';
-import { asCancelled, catchUp, finishAndRepeat, skipDates, unfinishedTaskOf } from './series';
+import {
+  asCancelled,
+  catchUp,
+  finishAndRepeat,
+  skipDates,
+  unfinishedTaskOf,
+  withoutSkip,
+} from './series';
 import {
   carriedForward,
   editedTask,
   editsIn,
   finalRefusal,
   newTask,
+  noRepeatsRefusal,
+  withChangeAt,
   type Edits,
 } from './task-plan';
 
@@ -40,7 +49,17 @@ export function* completeTask(
   });
 }
 
-function* act(ledger: Ledger, task: Task, actions: Actions): Steps<void> {
+/** `written` is the task that the write names, from which a repeat's position is counted. */
+function* replanned(ledger: Ledger, task: Task, written: Task, actions: Actions): Steps<Task> {
+  const planned = actions.withdraw_skip ? withoutSkip(task, actions.withdraw_skip) : task;
+  if (!actions.change_repeat) return planned;
+  const { ahead, ...values } = actions.change_repeat;
+  const sequence = written.sequence + ahead;
+  return yield* withChangeAt(ledger, planned, sequence, values, actions.only_this_time);
+}
+
+function* act(ledger: Ledger, edited: Task, actions: Actions, written: Task = edited): Steps<void> {
+  const task = yield* replanned(ledger, edited, written, actions);
   const reason = actions.cancel_reason ?? null;
   if (actions.stop_repeating) return ledger.put('tasks', asCancelled(ledger, task, reason));
   if (actions.skip) {
@@ -72,12 +91,18 @@ function* actOnSeries(ledger: Ledger, finished: Task, edits: Edits, actions: Act
   const unfinished = yield* unfinishedTaskOf(ledger, finished.series_id);
   if (!unfinished) {
     if (hasEdits) throw finalRefusal(finished);
+    if (actions.change_repeat || actions.withdraw_skip) throw noRepeatsRefusal(finished);
     return;
   }
   const carried = hasEdits
     ? carriedForward(edits, finished, unfinished, actions.only_this_time)
     : edits;
-  yield* act(ledger, yield* editedTask(ledger, unfinished, carried, false), seriesActions);
+  yield* act(
+    ledger,
+    yield* editedTask(ledger, unfinished, carried, false),
+    seriesActions,
+    finished
+  );
 }
 
 export const taskRules: Rules<'tasks'> = {
@@ -91,7 +116,9 @@ export const taskRules: Rules<'tasks'> = {
     if (status === 'cancelled' || stop_repeating || skip || catch_up) {
       requireManager(ledger, 'cancel tasks');
     }
-    if (Object.keys(edits).length > 0) requireManager(ledger, 'change tasks');
+    if (Object.keys(edits).length > 0 || actions.change_repeat || actions.withdraw_skip) {
+      requireManager(ledger, 'change tasks');
+    }
     requireWorker(ledger, existing);
 
     if (!isUnfinished(existing)) return yield* actOnSeries(ledger, existing, edits, actions);

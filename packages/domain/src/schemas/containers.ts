@@ -21,13 +21,14 @@ export const HAZARD_CLASSES = [
   'environmental hazard',
 ] as const;
 
-/** Reads a CAS number as it is pasted from a data sheet: labelled, spaced or with any dash. */
+/** Reads a CAS number as it is pasted from a data sheet: labelled, bracketed or with any dash. */
 export const normaliseCas = (typed: string): string =>
   typed
     .normalize('NFKC')
     .replace(/[\u200b-\u200d\ufeff]/g, '')
     .trim()
-    .replace(/^cas\s*(no\.?|number|rn|#)?\s*:?\s*/i, '')
+    .replace(/^cas[\s-]*(n[or]\.?|number|rn|#)?\s*:?\s*/i, '')
+    .replace(/^[[(]\s*|\s*[\])]$/g, '')
     .replace(/[\s\u00ad\u2010-\u2015\u2212-]+/g, '-')
     .replace(/^0+(?=\d{2})/, '');
 

@@ -67,6 +67,25 @@ export const skipFields = z
     else if (to >= plusDays(from, LIMITS.skipDays)) refuse('Skip at most a year at a time.');
   });
 
+/** The fields that can differ from one repeat to the next. */
+export const PLAN_FIELDS = ['due_date', 'assignee_id'] as const;
+export type PlanField = (typeof PLAN_FIELDS)[number];
+
+const AHEAD = `Choose one of the next ${LIMITS.repeatsAhead} repeats.`;
+const NOTHING_NEW = 'Give the repeat a new date or assignee.';
+
+const repeatChangeFields = z
+  .object(
+    {
+      /** 1 for the repeat after the task that is written to. Skipped dates count. */
+      ahead: z.int(AHEAD).min(1, AHEAD).max(LIMITS.repeatsAhead, AHEAD),
+      due_date: taskShape.due_date.optional(),
+      assignee_id: taskShape.assignee_id.optional(),
+    },
+    NOTHING_NEW
+  )
+  .refine(change => PLAN_FIELDS.some(field => change[field] !== undefined), NOTHING_NEW);
+
 /** What a write to a task may ask for beside new values of its fields. */
 export const taskActions = z.object({
   status: z.enum(TASK_STATUSES, 'Choose a status.').optional(),
@@ -77,12 +96,25 @@ export const taskActions = z.object({
   /** With status `cancelled`: no further task is made. */
   stop_repeating: flag(false),
   skip: skipFields.optional(),
+  withdraw_skip: z
+    .object({ from: skipFields.shape.from, to: skipFields.shape.to }, 'Give the skip’s dates.')
+    .optional(),
+  /** A new date or assignee for a coming repeat, and unless `only_this_time` for those after it. */
+  change_repeat: repeatChangeFields.optional(),
   /** Skips the series' dates before today. */
   catch_up: flag(false),
 });
 
 export interface Skip extends z.output<typeof skipFields> {
   user_id: string;
+}
+
+/** Held by the repeat's position, so that it stays with that repeat if the series' dates move. */
+export interface RepeatChange {
+  sequence: number;
+  field: PlanField;
+  value: string;
+  only_this_time: boolean;
 }
 
 export interface Task extends Stamped, TaskFields {
@@ -97,6 +129,8 @@ export interface Task extends Stamped, TaskFields {
   past_assignee_ids: string[];
   /** Date ranges that the series will skip when it reaches them. */
   skips: Skip[];
+  /** Changes that wait for a coming repeat. Absent when there are none. */
+  repeat_changes?: RepeatChange[];
   completed_at: string | null;
   completed_by: string | null;
   cancelled_at: string | null;

@@ -1,5 +1,5 @@
 // A task, or a repeat projected from one, in the Schedule's list.
-import { isBehind, isOverdue, isUnfinished, type Task } from '@campus-safety/domain';
+import { isBehind, isOverdue, isUnfinished, type Plan, type Task } from '@campus-safety/domain';
 import { memo, type ReactElement } from 'react';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { Badge } from '@/components/ui/Badge';
@@ -17,18 +17,19 @@ interface Props {
 }
 
 /** The task that a projected repeat will become. */
-const asTask = ({ task, date, assigneeId, status }: Entry): Task => ({
-  ...task,
-  due_date: date,
-  assignee_id: assigneeId,
-  status,
-});
+const asTask = ({ task, plan, status }: Entry): Task => ({ ...task, ...plan, status });
 
-function ProjectedBadge({ entry: { skip } }: { entry: Entry }): ReactElement {
+const ChangedBadge = ({ plan }: { plan: Plan }): ReactElement | null =>
+  (plan.planned_date ?? plan.usual_assignee_id) ? <Badge label="Changed this time" /> : null;
+
+function ProjectedBadge({ entry: { skip, plan } }: { entry: Entry }): ReactElement {
   return skip ? (
     <Badge label={`Will be skipped: ${skip.reason}`} icon="remove-circle" />
   ) : (
-    <Badge label="Projected" icon="repeat" />
+    <>
+      <Badge label="Projected" icon="repeat" />
+      <ChangedBadge plan={plan} />
+    </>
   );
 }
 
@@ -41,7 +42,7 @@ function PlanBadges({ task }: { task: Task }): ReactElement | null {
       {behind > Number(isOverdue(task, today)) && (
         <Badge label={`Behind by ${countOf(behind, 'date')}`} tone="amber" />
       )}
-      {!!(task.planned_date ?? task.usual_assignee_id) && <Badge label="Changed this time" />}
+      <ChangedBadge plan={task} />
     </>
   );
 }

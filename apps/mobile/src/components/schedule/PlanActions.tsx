@@ -3,6 +3,7 @@ import { isUnfinished, type Task } from '@campus-safety/domain';
 import type { ReactElement } from 'react';
 import { storedEntry } from '@/lib/schedule/entries';
 import { EntryActions } from './EntryActions';
+import { WithdrawSkip } from './WithdrawSkip';
 
 interface Props {
   tasks: readonly Task[];
@@ -10,5 +11,15 @@ interface Props {
 }
 
 export function PlanActions({ tasks, onDone }: Props): ReactElement {
-  return <EntryActions entries={tasks.filter(isUnfinished).map(storedEntry)} onDone={onDone} />;
+  const unfinished = tasks.filter(isUnfinished);
+  return (
+    <>
+      <EntryActions entries={unfinished.map(storedEntry)} onDone={onDone} />
+      {unfinished.flatMap(task =>
+        task.skips.map(skip => (
+          <WithdrawSkip key={task.id + skip.from + skip.to} task={task} skip={skip} />
+        ))
+      )}
+    </>
+  );
 }

@@ -11,6 +11,7 @@ import { formatDay } from '@/lib/format';
 import type { Entry } from '@/lib/schedule/entries';
 import { datesInWords } from '@/lib/schedule/plan-change';
 import { EntryActions } from './EntryActions';
+import { WithdrawSkip } from './WithdrawSkip';
 
 interface Props {
   entry: Entry;
@@ -39,6 +40,7 @@ export function ProjectedSheet({ entry, onClose }: Props): ReactElement {
           ? `This series skips ${datesInWords([skip.from, skip.to])}: ${skip.reason}`
           : `This is a projected repeat. It becomes a task once those before it are finished, starting with the one due ${due}.`}
       </Text>
+      {manages && skip && <WithdrawSkip task={task} skip={skip} onDone={onClose} />}
       {manages && !skip && <EntryActions entries={[entry]} onDone={onClose} />}
     </Sheet>
   );

@@ -24,14 +24,16 @@ const HINTS: Record<Reach, string> = {
 
 export function ReassignSheet({ entries, onClose, onDone }: ChangeProps): ReactElement {
   const users = useTable('users');
-  const isForGood = entries.every(({ assigneeId }) => !users.get(assigneeId)?.active);
+  const isForGood =
+    entries.every(({ assigneeId }) => !users.get(assigneeId)?.active) &&
+    entries.some(({ plan }) => plan.usual_assignee_id === null);
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { assignee_id: '', reach: (isForGood ? 'onward' : 'once') as Reach },
   });
   const { control } = form;
   const [assigneeId, reach] = useWatch({ control, name: ['assignee_id', 'reach'] });
-  const change = reassignment(entries, assigneeId, reach, users);
+  const change = reassignment(entries, assigneeId, reach);
   const counted = countOf(change.count, 'task');
   const name = users.get(assigneeId)?.name;
   const isTheirs = entries.every(entry => entry.assigneeId === assigneeId);

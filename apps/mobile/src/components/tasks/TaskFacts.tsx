@@ -1,10 +1,18 @@
 // A task's fields.
-import { comingDates, isUnfinished, type Task } from '@campus-safety/domain';
+import {
+  changesAhead,
+  comingDates,
+  isUnfinished,
+  plannedDate,
+  repeatsThroughChanges,
+  type Task,
+  type User,
+} from '@campus-safety/domain';
 import type { ReactElement } from 'react';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { usePersonLabel, usePlaceLabel } from '@/hooks/useNames';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord, useTable } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useSession';
 import { countOf, formatDate, formatDay } from '@/lib/format';
 import { REPEAT_LABELS, TASK_TYPE_LABELS } from '@/lib/labels';
@@ -12,13 +20,30 @@ import { REPEAT_LABELS, TASK_TYPE_LABELS } from '@/lib/labels';
 const lines = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join('\n');
 
-function repeatInWords(task: Task, today: string): string {
+type Users = { get: (id: string) => User | undefined };
+
+const changesInWords = (task: Task, today: string, users: Users): string[] =>
+  repeatsThroughChanges(task).flatMap(repeat =>
+    changesAhead(task)
+      .filter(({ sequence }) => sequence === repeat.sequence)
+      .map(({ field, value, only_this_time }) => {
+        const day = formatDay(field === 'due_date' ? value : repeat.due_date, today);
+        if (field === 'assignee_id') {
+          return `${only_this_time ? 'On' : 'From'} ${day}: ${users.get(value)?.name ?? 'someone else'}`;
+        }
+        if (!only_this_time) return `New dates from ${day}`;
+        return `${formatDay(plannedDate(repeat), today)} moves to ${day}`;
+      })
+  );
+
+function repeatInWords(task: Task, today: string, users: Users): string {
   if (task.repeat === 'none') return 'Doesn’t repeat';
   const { label } = REPEAT_LABELS[task.repeat];
   if (!isUnfinished(task)) return label;
   const [following] = comingDates(task);
   return lines(
     following ? `${label}, then ${formatDay(following, today)}` : label,
+    ...changesInWords(task, today, users),
     ...task.skips.map(
       ({ from, to, reason }) => `Skips ${formatDate(from)} to ${formatDate(to)}: ${reason}`
     )
@@ -27,6 +52,7 @@ function repeatInWords(task: Task, today: string): string {
 
 export function TaskFacts({ task }: { task: Task }): ReactElement {
   const today = useToday();
+  const users = useTable('users');
   const template = useRecord('templates', task.template_id);
   const floor = useRecord('rooms', task.room_id)?.floor;
   const place = usePlaceLabel(task);
@@ -61,7 +87,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
         label="Assignee"
         value={lines(assignee, usualAssignee && `This time only, for ${usualAssignee}`)}
       />
-      <DetailRow icon="repeat" label="Repeat" value={repeatInWords(task, today)} />
+      <DetailRow icon="repeat" label="Repeat" value={repeatInWords(task, today, users)} />
     </RowGroup>
   );
 }

@@ -1,5 +1,5 @@
 // Cancels tasks: the chosen dates, a range of dates, the rest of a series, or what it has missed.
-import { isBehind, type Task } from '@campus-safety/domain';
+import { isBehind, type Skip, type Task } from '@campus-safety/domain';
 import { countOf } from '@/lib/format';
 import { isProjected, type Entry } from './entries';
 import { datesOf, firstOfEachSeries, taskEdit, warningOf, type PlanChange } from './plan-change';
@@ -90,6 +90,12 @@ export function cancellation(entries: readonly Entry[], choice: Cancellation): P
   if (choice.kind === 'range') return skipRange(entries, choice);
   return (choice.kind === 'stop' ? stopRepeating : skipChosen)(entries, choice.reason);
 }
+
+export const withdrawal = (task: Task, { from, to }: Skip): PlanChange => ({
+  edits: [taskEdit(task, { withdraw_skip: { from, to } })],
+  count: 1,
+  warnings: [],
+});
 
 /** Only chosen tasks are caught up: a projected repeat doesn't stand for the task before it. */
 export const behindAmong = (entries: readonly Entry[], today: string): Task[] =>

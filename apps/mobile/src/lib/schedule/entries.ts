@@ -1,13 +1,15 @@
 // What the Schedule lists: stored tasks, and the repeats projected from them.
 import {
+  changesAhead,
+  comingRepeats,
   isUnfinished,
   plannedDate,
   plusDays,
-  repeatDates,
   skipCovering,
   toLocalNoon,
   usualAssigneeId,
   workingSetStart,
+  type Plan,
   type Skip,
   type Task,
   type TaskStatus,
@@ -17,6 +19,8 @@ export interface Entry {
   key: string;
   /** The task itself, or the unfinished one that a repeat is projected from. */
   task: Task;
+  /** This entry's own date and person, and the usual ones where they differ. */
+  plan: Plan;
   date: string;
   assigneeId: string;
   status: TaskStatus;
@@ -31,21 +35,23 @@ export const isProjected = (entry: Entry): boolean => entry.stepsAhead > 0;
 export const storedEntry = (task: Task): Entry => ({
   key: task.id,
   task,
+  plan: task,
   date: task.due_date,
   assigneeId: task.assignee_id,
   status: task.status,
   stepsAhead: 0,
 });
 
-export function projectedEntry(task: Task, date: string, stepsAhead: number): Entry {
-  const skip = skipCovering(task.skips, date);
+export function projectedEntry(task: Task, plan: Plan): Entry {
+  const skip = skipCovering(task.skips, plan.due_date);
   return {
-    key: `${task.series_id}/${date}`,
+    key: `${task.series_id}/${plan.sequence}`,
     task,
-    date,
-    assigneeId: usualAssigneeId(task),
+    plan,
+    date: plan.due_date,
+    assigneeId: plan.assignee_id,
     status: skip ? 'cancelled' : 'open',
-    stepsAhead,
+    stepsAhead: plan.sequence - task.sequence,
     skip,
   };
 }
@@ -56,20 +62,22 @@ export function weekOf(date: string): string[] {
   return Array.from({ length: 7 }, (_, day) => plusDays(date, day - sinceMonday));
 }
 
-/** The dates of a task's later repeats up to `last`, skipped ones included. */
-export function repeatsUntil(task: Task, last: string): string[] {
-  const dates: string[] = [];
-  for (const date of repeatDates(plannedDate(task), task.repeat)) {
-    if (date > last) break;
-    dates.push(date);
+/** A task's later repeats that are due up to `last`, skipped ones included. */
+function repeatsUntil(task: Task, last: string): Plan[] {
+  const repeats: Plan[] = [];
+  for (const repeat of comingRepeats(task)) {
+    if (repeat.due_date <= last) repeats.push(repeat);
+    else if (changesAhead(task).every(({ sequence }) => sequence < repeat.sequence)) break;
   }
-  return dates;
+  return repeats;
 }
 
 /** How many dates of a series, this task's among them, have gone by undone. */
 export const datesBehind = (task: Task, today: string): number =>
   Number(task.due_date < today) +
-  repeatsUntil(task, plusDays(today, -1)).filter(date => !skipCovering(task.skips, date)).length;
+  repeatsUntil(task, plusDays(today, -1)).filter(
+    ({ due_date }) => !skipCovering(task.skips, due_date)
+  ).length;
 
 /** The week's tasks and repeats, and every unfinished task outside it. No repeat lies in the past. */
 export function entriesAround(
@@ -80,7 +88,11 @@ export function entriesAround(
   const [first = today] = week;
   const last = week.at(-1) ?? today;
   // A campus's series share a few start dates, and stepping a date is slow on a phone.
-  const stepped = new Map<string, string[]>();
+  const stepped = new Map<string, Entry[]>();
+  const project = (task: Task): Entry[] =>
+    repeatsUntil(task, last)
+      .filter(({ due_date }) => due_date >= first && due_date >= today)
+      .map(plan => projectedEntry(task, plan));
   const entries: Entry[] = [];
   for (const task of tasks) {
     const unfinished = isUnfinished(task);
@@ -88,13 +100,16 @@ export function entriesAround(
       entries.push(storedEntry(task));
     }
     if (!unfinished || task.repeat === 'none') continue;
-    const plan = task.repeat + plannedDate(task);
-    const dates = stepped.get(plan) ?? repeatsUntil(task, last);
-    stepped.set(plan, dates);
-    // A series repeats at most once in a week.
-    const date = dates.at(-1);
-    if (date && date >= first && date >= today) {
-      entries.push(projectedEntry(task, date, dates.length));
+    if (task.repeat_changes) {
+      entries.push(...project(task));
+      continue;
+    }
+    const start = task.repeat + plannedDate(task);
+    const alike = stepped.get(start) ?? project(task);
+    stepped.set(start, alike);
+    for (const { plan, stepsAhead } of alike) {
+      const own = { sequence: task.sequence + stepsAhead, assignee_id: usualAssigneeId(task) };
+      entries.push(projectedEntry(task, { ...plan, ...own }));
     }
   }
   return entries;

@@ -1,10 +1,10 @@
 // What every change of plan works out before it is saved: the writes, and what to tell the manager.
-import { plannedDate, type Task } from '@campus-safety/domain';
+import type { PlanField, Task } from '@campus-safety/domain';
 import { countOf, formatDate } from '@/lib/format';
 import type { Labels } from '@/lib/labels';
 import { sortedBy } from '@/lib/natural-order';
 import type { Edit } from '@/services/sync/enqueue';
-import { isProjected, repeatsUntil, type Entry } from './entries';
+import { isProjected, type Entry } from './entries';
 
 export const REACHES = ['once', 'onward'] as const;
 export type Reach = (typeof REACHES)[number];
@@ -60,33 +60,14 @@ export const warningOf = (
 
 export const datesOf = (entries: readonly Entry[]): string[] => entries.map(({ date }) => date);
 
-/** The entries that a reassignment or a move acts on, and what that leaves out or takes along. */
-export function reachedBy(
-  entries: readonly Entry[],
-  reach: Reach
-): { targets: Entry[]; warnings: string[] } {
-  if (reach === 'once') {
-    return {
-      targets: entries.filter(entry => !isProjected(entry)),
-      warnings: warningOf(
-        datesOf(entries.filter(isProjected)),
-        'projected repeat',
-        counted =>
-          `${counted} will not change. A repeat can change for one time once the task before it is finished. Until then, choose “From now on”.`
-      ),
-    };
-  }
-  const targets = firstOfEachSeries(entries);
-  const stepped = new Map<string, string[]>();
-  const between = targets.flatMap(({ task, date, stepsAhead }) => {
-    if (stepsAhead < 2) return [];
-    const plan = task.repeat + plannedDate(task) + date;
-    const dates = stepped.get(plan) ?? repeatsUntil(task, date).slice(0, -1);
-    stepped.set(plan, dates);
-    return dates;
-  });
-  return {
-    targets,
-    warnings: warningOf(between, 'earlier repeat', counted => `This also changes ${counted}.`),
-  };
+/** The entries that a reassignment or a move acts on. "From now on" covers a series' later ones. */
+export const reachedBy = (entries: readonly Entry[], reach: Reach): readonly Entry[] =>
+  reach === 'once' ? entries : firstOfEachSeries(entries);
+
+/** Gives a task, or a repeat that is projected from it, a new date or assignee. */
+export function planEdit(entry: Entry, values: Partial<Pick<Task, PlanField>>, reach: Reach): Edit {
+  const fields = isProjected(entry)
+    ? { change_repeat: { ahead: entry.stepsAhead, ...values } }
+    : values;
+  return taskEdit(entry.task, { ...fields, only_this_time: reach === 'once' });
 }
