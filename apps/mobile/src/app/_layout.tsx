@@ -5,6 +5,8 @@ import { AppProviders } from '@/components/shell/AppProviders';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 import { SessionGate } from '@/components/shell/SessionGate';
 
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
 export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
