@@ -9,7 +9,17 @@ import { Device } from './device';
 import { MISHAPS, type Mishap } from './network';
 
 const WORK = ['inspect', 'begin', 'submit', 'markDone', 'attempt', 'report', 'pour'] as const;
-const PLANNING = ['reassign', 'move', 'cancel', 'skip', 'stop', 'catchUp', 'deleteRoom'] as const;
+const PLANNING = [
+  'reassign',
+  'move',
+  'cover',
+  'withdraw',
+  'cancel',
+  'skip',
+  'stop',
+  'catchUp',
+  'deleteRoom',
+] as const;
 const TROUBLE = ['offline', 'mishap', 'repeats', 'powerCut', 'restart', 'expire', 'skew'] as const;
 const RECOVERY = ['sync', 'retry', 'discard'] as const;
 
@@ -201,6 +211,15 @@ export class History {
         });
       case 'move':
         return change({ due_date: day, only_this_time: flag });
+      case 'cover': {
+        const cover = {
+          ahead: 1 + (pick % 2),
+          assignee_id: this.devices[pick % 3].session.user.id,
+        };
+        return change({ change_repeat: cover, only_this_time: flag });
+      }
+      case 'withdraw':
+        return task?.skips[0] && change({ withdraw_skip: task.skips[0] });
       case 'cancel':
         return change({ status: 'cancelled', cancel_reason: 'Closed' });
       case 'skip':

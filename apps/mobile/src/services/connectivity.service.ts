@@ -2,11 +2,13 @@
 // when the live channel reports a change.
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
+import { onBrowserNetworkChange } from './browser-network';
 import { openLiveChannel } from './live.service';
 import type { SyncEngine } from './sync/engine';
 
 // Sync's own calls show whether our server answers, so NetInfo probes no outside host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
+onBrowserNetworkChange(() => void NetInfo.refresh());
 
 /** Returns the function that stops watching. */
 export function watchConnectivity(

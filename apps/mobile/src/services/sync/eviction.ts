@@ -12,10 +12,14 @@ import {
 
 export const keyOf = ({ resource, record }: Change): string => recordKey(resource, record.id);
 
-/** Home's progress also counts the tasks that were finished since `recently`. */
-export const belongsAtHome = (change: Change, recently: string): boolean =>
-  isForHome(change) ||
-  (isLive(change) && change.resource === 'tasks' && (change.record.completed_at ?? '') >= recently);
+/** Home's route also counts the tasks that were finished or attempted since `recently`. */
+export function belongsAtHome(change: Change, recently: string): boolean {
+  if (isForHome(change)) return true;
+  if (!isLive(change)) return false;
+  const { resource, record } = change;
+  if (resource === 'tasks') return (record.completed_at ?? '') >= recently;
+  return resource === 'task_attempts' && record.at >= recently;
+}
 
 /** Tombstones stay, so that no older copy can bring a deleted record back. */
 export function agedOut(changes: readonly Change[], workingSetStart: string): Change[] {
