@@ -67,13 +67,48 @@ test('a projected repeat is reassigned without touching the task before it', asy
   await button(page, 'Next week').click();
   await card(page, 'Projected').click();
   await button(page, 'Reassign').click();
-  await expect(page.getByText('1 projected repeat (Feb 3, 2027) will not change')).toBeVisible();
   await choose(page, 'Assign to', 'Ben Sample');
   await radio(page, 'From now on').click();
   await button(page, 'Reassign 1 task').click();
   await expect
     .poll(() => day.stored('tasks'))
-    .toMatchObject([{ assignee_id, usual_assignee_id: ben }]);
+    .toMatchObject([{ assignee_id, repeat_changes: [{ value: ben, only_this_time: false }] }]);
+});
+
+test('next week’s leave is covered before this week’s task is done, in a week that was to be skipped', async ({
+  day,
+  openSchedule,
+}) => {
+  const task = await day.schedule();
+  const skip = { from: '2027-02-03', to: '2027-02-03', reason: 'Tess is away' };
+  await day.put('tasks', { skip }, { id: task.id });
+  const ben = await addBen(day);
+  const page = await openSchedule();
+  await card(page, /Room /).click();
+  await button(page, 'Don’t skip Feb 3, 2027').click();
+  await expect(page.getByText('Tess is away')).toBeHidden();
+  await button(page, 'Back').click();
+
+  await button(page, 'Next week').click();
+  await card(page, 'Projected').click();
+  await button(page, 'Reassign').click();
+  await choose(page, 'Assign to', 'Ben Sample');
+  await expect(radio(page, 'This time only')).toBeChecked();
+  await button(page, 'Reassign 1 task').click();
+  await expect(radio(page, 'Ben Sample · 1')).toBeAttached();
+  await card(page, /Projected.*Changed this time/s).click();
+  await card(page, /^Open the task due/).click();
+  await expect(page.getByText('On Wed, Feb 3: Ben Sample')).toBeVisible();
+
+  await expect
+    .poll(() => day.stored('tasks'))
+    .toMatchObject([{ repeat_changes: [{ value: ben }] }]);
+  await day.inspect(task);
+  expect((await day.stored('tasks')).find(({ status }) => status === 'open')).toMatchObject({
+    due_date: '2027-02-03',
+    assignee_id: ben,
+    usual_assignee_id: task.assignee_id,
+  });
 });
 
 test('cancelling one week needs a reason, and the repeat goes on until it is stopped', async ({
