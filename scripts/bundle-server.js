@@ -11,6 +11,9 @@ buildSync({
   bundle: true,
   platform: 'node',
   target: 'node20',
+  // Node keeps the source in memory. Names are left alone, so that stack traces stay readable.
+  minifyWhitespace: true,
+  lineLimit: 200,
   external: Object.keys(dependencies),
   banner: { js: '#!/usr/bin/env node' },
 });

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import { limitRequests } from './accounts/request-rate';
 import { authenticate, signedOut } from './accounts/sessions';
 import type { Context } from './context';
 import type { Database } from './database/database';
@@ -22,7 +23,9 @@ import { addResourceRoutes } from './routes/resources';
 import { addSyncRoutes } from './routes/sync';
 import { publicUrlOf, type Settings } from './settings';
 
-export interface AppOptions extends Partial<Pick<Settings, 'publicUrl' | 'mail' | 'trustProxy'>> {
+export interface AppOptions extends Partial<
+  Pick<Settings, 'publicUrl' | 'mail' | 'trustProxy' | 'requestsPerMinute'>
+> {
   /** The caller closes it, after the app. */
   database: Database;
   /** The folder of the web build. Without one, only the API is served. */
@@ -42,12 +45,19 @@ const FAST_COMPRESSION = {
   brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
 };
 
-async function addSignedInRoutes(api: Api, context: Context): Promise<void> {
+async function addSignedInRoutes(
+  api: Api,
+  context: Context,
+  requestsPerMinute: number = SERVER_LIMITS.requestsPerMinute
+): Promise<void> {
+  const countRequest = limitRequests(requestsPerMinute);
   api.decorateRequest('caller');
   api.addHook('onRequest', async request => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token && (await authenticate(context.database.sql, token, context.now()));
+    const now = context.now();
+    const caller = token && (await authenticate(context.database.sql, token, now));
     if (!caller) throw signedOut();
+    countRequest(caller.user.id, now);
     request.caller = caller;
   });
   await api.register(compress, FAST_COMPRESSION);
@@ -86,7 +96,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await options.extend?.(app);
   await addLiveChannel(app, context);
   addOpenRoutes(app, context);
-  await app.register(api => addSignedInRoutes(api, context));
+  await app.register(api => addSignedInRoutes(api, context, options.requestsPerMinute));
   if (webRoot) await addWebApp(app, webRoot);
   return app;
 }

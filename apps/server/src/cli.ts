@@ -43,7 +43,8 @@ Settings come from the environment:
   PUBLIC_URL           the address that people use, for links
   SMTP_URL, MAIL_FROM  send invites, resets and alerts by mail
   TRUST_PROXY          the proxies in front of the server (loopback)
-  LOG_LEVEL            silent, error, warn, info or debug (info)`;
+  LOG_LEVEL            silent, error, warn, info or debug (info)
+  REQUESTS_PER_MINUTE  the most that one user may send (60000)`;
 
 const program = new Command('campus-safety')
   .description('The Campus Safety server.')

@@ -13,6 +13,8 @@ export const SERVER_LIMITS = {
   photoPixels: 52_000_000,
   pageRecords: 5000,
   defaultPageRecords: 1000,
+  /** For one user, unless set. A script can load a whole inventory, a request a record, within it. */
+  requestsPerMinute: 60_000,
   /** A sign-in ends after this long unused. */
   sessionIdleMs: 90 * DAY_MS,
 } as const;

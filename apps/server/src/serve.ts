@@ -5,6 +5,7 @@ import { createSetUpLink } from './accounts/links';
 import { buildApp } from './app';
 import { type Database, openDatabase } from './database/database';
 import { sweepExpired } from './database/sweep';
+import { keepHeapSmall } from './heap';
 import { HOUR_MS } from './limits';
 import { OperatorError, publicUrlOf, type Settings } from './settings';
 import { WEB_BUILD } from './web-build';
@@ -42,14 +43,16 @@ export async function serve(
   settings: Settings,
   { webRoot = WEB_BUILD }: ServeOptions = {}
 ): Promise<RunningServer> {
+  keepHeapSmall();
   const database = await openDatabase(settings);
-  const { publicUrl, mail, trustProxy, logLevel } = settings;
+  const { publicUrl, mail, trustProxy, requestsPerMinute, logLevel } = settings;
   const app = await buildApp({
     database,
     webRoot,
     publicUrl,
     mail,
     trustProxy,
+    requestsPerMinute,
     log: { level: logLevel },
   });
   const sweep = (): Promise<void> =>

@@ -1,7 +1,7 @@
 // The server's settings, read from the environment.
 import { isIP } from 'node:net';
 import path from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Something the operator can put right. Its message is the one line that they are shown. */
 export class OperatorError extends Error {}
@@ -17,6 +17,7 @@ export interface Settings {
   /** The proxies whose X-Forwarded-For is believed. */
   trustProxy: string[];
   logLevel: string;
+  requestsPerMinute?: number;
 }
 
 const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
@@ -31,6 +32,7 @@ function isProxyAddress(entry: string): boolean {
 }
 
 const portRule = 'must be a whole number from 0 to 65535';
+const countRule = 'must be a whole number above 0';
 
 const environmentSchema = z
   .object({
@@ -71,6 +73,7 @@ const environmentSchema = z
       )
       .default(['loopback']),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
+    REQUESTS_PER_MINUTE: z.coerce.number(countRule).int(countRule).positive(countRule).optional(),
   })
   .refine(env => !env.SMTP_URL || env.MAIL_FROM, {
     path: ['MAIL_FROM'],
@@ -99,6 +102,7 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env): Sett
       env.SMTP_URL && env.MAIL_FROM ? { smtpUrl: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
     trustProxy: env.TRUST_PROXY,
     logLevel: env.LOG_LEVEL,
+    requestsPerMinute: env.REQUESTS_PER_MINUTE,
   };
 }
 

@@ -11,9 +11,12 @@ export interface Tally {
 }
 
 export class TooManyAttempts extends Refusal {
-  constructor(readonly waitMs: number) {
+  constructor(
+    readonly waitMs: number,
+    what = 'attempts'
+  ) {
     const minutes = Math.ceil(waitMs / MINUTE_MS);
-    const message = `Too many attempts. Try again in ${minutes} minute${minutes === 1 ? '' : 's'}.`;
+    const message = `Too many ${what}. Try again in ${minutes} minute${minutes === 1 ? '' : 's'}.`;
     super(429, { code: 'too_many_attempts', message });
   }
 }

@@ -70,6 +70,8 @@ export function openSqlite(file: string, onAnnouncement: (institutionId: string)
   connection.pragma('temp_store = MEMORY');
   // Index pages are rewritten often, and a longer log copies each back to the file fewer times.
   connection.pragma('wal_autocheckpoint = 8000');
+  // In KB. The system's file cache holds the rest.
+  connection.pragma('cache_size = -6000');
   cacheStatements(connection);
   return {
     kind: 'sqlite',

@@ -23,7 +23,8 @@ export interface ExportRange {
   room_id?: string;
 }
 
-const PAGE_RECORDS = 200;
+// Small enough that a page is garbage before the collector moves it to the long-lived heap.
+const PAGE_RECORDS = 25;
 
 const HEADINGS = [
   'Date',

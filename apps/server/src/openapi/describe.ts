@@ -2,7 +2,7 @@
 import * as domain from '@campus-safety/domain';
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import * as z from 'zod';
 import { buildApp } from '../app';
 import { openDatabase } from '../database/database';
 

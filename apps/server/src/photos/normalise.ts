@@ -1,10 +1,12 @@
 // Turns an upload into what is kept: an upright JPEG of bounded size, with no metadata.
 import { LIMITS, Refusal } from '@campus-safety/domain';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { SERVER_LIMITS } from '../limits';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-const JPEG_QUALITY = 85;
+// Optimised coding would hold the whole picture in memory, to save a few percent of its size.
+const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 
 // No photo is decoded twice, so sharp's cache would only hold memory.
 sharp.cache(false);
@@ -21,7 +23,7 @@ function refuseUnreadable(): never {
   );
 }
 
-export async function normalisePhoto(upload: Buffer): Promise<Buffer> {
+async function normalise(upload: Buffer): Promise<Buffer> {
   // Checked first, so that no other format's decoder ever sees an upload.
   if (!upload.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) refuseUnreadable();
   const image = sharp(upload, { limitInputPixels: false, failOn: 'error' });
@@ -36,7 +38,12 @@ export async function normalisePhoto(upload: Buffer): Promise<Buffer> {
   return image
     .autoOrient()
     .resize(LIMITS.photoLongSide, LIMITS.photoLongSide, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer()
     .catch(refuseUnreadable);
 }
+
+// A picture takes tens of megabytes while it is decoded.
+const inTurn = pLimit(1);
+
+export const normalisePhoto = (upload: Buffer): Promise<Buffer> => inTurn(normalise, upload);

@@ -35,8 +35,3 @@ export function selectShown(
     .select(['resource', 'updated_at', body.as('body')])
     .where(isVisibleTo(viewer));
 }
-
-export const recordsJson = (rows: ShownRow[]): string => `[${rows.map(row => row.body).join(',')}]`;
-
-export const changesJson = (rows: ShownRow[]): string =>
-  `[${rows.map(row => `{"resource":"${row.resource}","record":${row.body}}`).join(',')}]`;

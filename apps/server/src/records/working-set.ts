@@ -10,7 +10,7 @@ import {
   type WorkingSetPart,
   workingSetStart,
 } from '@campus-safety/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Caller } from '../accounts/sessions';
 import type { Sql } from '../database/tables';
 import { type ActivityQuery, type Position, positionOf, selectAfter } from './by-activity';

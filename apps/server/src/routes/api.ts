@@ -9,7 +9,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Caller } from '../accounts/sessions';
 import { FIRST_STAMP, toStamp } from '../database/stamps';
 import { SERVER_LIMITS } from '../limits';

@@ -3,7 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { LiveMessage } from '@campus-safety/domain';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyBaseLogger } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { authenticate } from '../accounts/sessions';
 import type { Context } from '../context';
 import { resourcesChangedSince } from '../records/pull';

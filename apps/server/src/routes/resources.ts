@@ -13,11 +13,10 @@ import {
   writeSchema,
 } from '@campus-safety/domain';
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../context';
 import { findLive } from '../records/find';
 import { pullResource } from '../records/pull';
-import { recordsJson } from '../records/visible';
 import { type IncomingWrite, writeRecords } from '../records/write';
 import {
   type Api,
@@ -29,6 +28,7 @@ import {
   sinceParameter,
   soughtIdParameters,
 } from './api';
+import { pageJson } from './page-json';
 
 const STATUS_FORM = 'Send one status, such as open.';
 
@@ -68,7 +68,7 @@ function addRoutesOf(api: Api, context: Context, resource: Resource): void {
     `/${resource}`,
     { schema: { summary: `List ${resource}, oldest change first`, tags, querystring: listQuery } },
     async ({ caller, query: { updated_since: since, limit, ...filters } }, reply) => {
-      const { rows, cursor, has_more } = await pullResource(
+      const { rows, ...rest } = await pullResource(
         sql,
         caller,
         resource,
@@ -76,7 +76,11 @@ function addRoutesOf(api: Api, context: Context, resource: Resource): void {
         filters
       );
       reply.type(JSON_TYPE);
-      return `{"items":${recordsJson(rows)},"cursor":"${cursor}","has_more":${has_more}}`;
+      return pageJson(
+        'items',
+        rows.map(row => row.body),
+        rest
+      );
     }
   );
 

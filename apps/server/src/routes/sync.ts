@@ -1,13 +1,14 @@
 // What a device syncs through: its outbox up, changes and its first working set down.
 import { type PushAnswer, pushRequest, type PushResult } from '@campus-safety/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../context';
 import { SERVER_LIMITS } from '../limits';
 import { pullChanges } from '../records/pull';
-import { changesJson, type ShownRow } from '../records/visible';
+import type { ShownRow } from '../records/visible';
 import { readWorkingSet } from '../records/working-set';
 import { writeRecords } from '../records/write';
 import { type Api, JSON_TYPE, limitParameter, queryOf, sinceParameter } from './api';
+import { pageJson } from './page-json';
 
 const changesQuery = queryOf({ since: sinceParameter, limit: limitParameter });
 
@@ -17,8 +18,12 @@ const workingSetQuery = queryOf({
   limit: limitParameter,
 });
 
-const answerJson = ({ rows, ...rest }: { rows: ShownRow[] }): string =>
-  `{"changes":${changesJson(rows)},${JSON.stringify(rest).slice(1)}`;
+const answerJson = ({ rows, ...rest }: { rows: ShownRow[] }): Buffer =>
+  pageJson(
+    'changes',
+    rows.map(row => `{"resource":"${row.resource}","record":${row.body}}`),
+    rest
+  );
 
 export function addSyncRoutes(api: Api, context: Context): void {
   const { sql } = context.database;

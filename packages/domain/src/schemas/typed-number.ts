@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 const AMBIGUOUS = /^-?[1-9]\d{0,2},\d{3}$/;
 const UNGROUPED = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
-const GROUPED = /^(-?[1-9]\d{0,2}([ ,.'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+const GROUPED = /^(-?[1-9]\d{0,2}([ ,.'\u2019])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
 function readNumber(typed: string): number {
   if (UNGROUPED.test(typed)) return Number(typed.replace(',', '.'));
