@@ -3,15 +3,16 @@ import { plusDays } from '@campus-safety/domain';
 import { expect, test } from './support/fixtures';
 import {
   answerDialog,
-  card,
+  button,
+  cardTitled,
   choose,
   expectErrors,
   field,
   pick,
   shown,
+  shownExactly,
   titlesInOrder,
-} from './support/records';
-import { button } from './support/run';
+} from './support/steps';
 
 const LABELS = ['Unplaced AED', 'Far AED', 'Near shower', 'Middle AED'];
 
@@ -50,9 +51,9 @@ test('acceptance check 8: Nearest orders the assets by distance', async ({
 
   await nearest(page).click();
   await listed.toEqual(['Near shower', 'Middle AED', 'Far AED', 'Unplaced AED']);
-  await expect(card(page, 'Near shower')).toContainText('110 m');
-  await expect(card(page, 'Far AED')).toContainText('2.2 km');
-  await expect(card(page, 'Unplaced AED')).toContainText('Distance unknown');
+  await expect(cardTitled(page, 'Near shower')).toContainText('110 m');
+  await expect(cardTitled(page, 'Far AED')).toContainText('2.2 km');
+  await expect(cardTitled(page, 'Unplaced AED')).toContainText('Distance unknown');
 
   await nearest(page).click();
   await page.context().setGeolocation({ latitude: 40.02, longitude: -88 });
@@ -90,7 +91,7 @@ test('a check clears Overdue, and "needs attention" offers a prefilled issue', a
   await campus.put('assets', { id, last_checked: plusDays(today, -31) });
   const page = await deviceOf(server.technician);
   await page.goto(`/app/safety-asset/${id}`);
-  await expect(shown(page, 'Overdue')).toBeVisible();
+  await expect(shownExactly(page, 'Overdue')).toBeVisible();
   await expect(button(page, 'Delete asset')).toBeHidden();
 
   await button(page, 'Log a check').click();
@@ -103,7 +104,7 @@ test('a check clears Overdue, and "needs attention" offers a prefilled issue', a
   await button(page, 'Save issue').click();
 
   await expect(button(page, 'Log a check')).toBeVisible();
-  await expect(shown(page, 'Overdue')).toBeHidden();
+  await expect(shownExactly(page, 'Overdue')).toBeHidden();
   await expect
     .poll(() => campus.list('issues'))
     .toMatchObject([{ title: 'Unplaced AED needs attention', asset_id: id, building_id }]);
@@ -120,7 +121,7 @@ test('a technician adds, edits and deletes an asset of their own', async ({
   await campus.put('buildings', { name: 'Science Hall', code: 'SCI' });
   const page = await deviceOf(server.technician);
   await page.goto('/app/safety-assets');
-  await expect(shown(page, 'No safety assets yet')).toBeVisible();
+  await expect(shownExactly(page, 'No safety assets yet')).toBeVisible();
   await button(page, 'Add asset').last().click();
   await field(page, 'Label').fill('EXT-1');
   await field(page, 'Days between checks').fill('366');
@@ -131,8 +132,8 @@ test('a technician adds, edits and deletes an asset of their own', async ({
   await field(page, 'Days between checks').fill('365');
   await button(page, 'Save asset').click();
 
-  await expect(card(page, 'EXT-1')).toContainText('Check due');
-  await card(page, 'EXT-1').click();
+  await expect(cardTitled(page, 'EXT-1')).toContainText('Check due');
+  await cardTitled(page, 'EXT-1').click();
   await button(page, 'Edit asset').click();
   await field(page, 'Where to find it').fill('By the east door');
   await button(page, 'Save asset').click();
@@ -142,5 +143,5 @@ test('a technician adds, edits and deletes an asset of their own', async ({
 
   await button(page, 'Delete asset').click();
   await answerDialog(page, 'Delete');
-  await expect(shown(page, 'No safety assets yet')).toBeVisible();
+  await expect(shownExactly(page, 'No safety assets yet')).toBeVisible();
 });

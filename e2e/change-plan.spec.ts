@@ -1,25 +1,16 @@
 // Changing the plan: reassigning, moving, cancelling and catching up.
-import { button } from './support/run';
-import {
-  addBen,
-  card,
-  choose,
-  expect,
-  pickDate,
-  radio,
-  selectAll,
-  sheet,
-  test,
-} from './support/schedule';
+import { addBen, expect, selectAll, test } from './support/schedule';
+import { button, card, pick, pickDate, radio, sheet } from './support/steps';
 
 test('handing one person’s week to another takes at most 10 taps', async ({
-  day,
   openSchedule,
+  server,
+  campus,
 }) => {
-  for (let n = 0; n < 40; n++) await day.schedule({ room: `${n}`, dueIn: (n % 6) - 1 });
-  await day.schedule({ room: 'Next week', dueIn: 6 });
-  await day.schedule({ room: 'Office', assignee_id: day.server.manager.user.id });
-  const ben = await addBen(day);
+  for (let n = 0; n < 40; n++) await campus.schedule({ room: `${n}`, dueIn: (n % 6) - 1 });
+  await campus.schedule({ room: 'Next week', dueIn: 6 });
+  await campus.schedule({ room: 'Office', assignee_id: server.manager.user.id });
+  const ben = await addBen(server);
   const page = await openSchedule();
   await page.getByRole('tab', { name: 'Home' }).click();
   let taps = 0;
@@ -30,10 +21,10 @@ test('handing one person’s week to another takes at most 10 taps', async ({
   await radio(page, 'Tess Sample').click();
   await selectAll(page);
   await button(page, 'Reassign').click();
-  await choose(page, 'Assign to', 'Ben Sample');
+  await pick(page, 'Assign to', 'Ben Sample');
   await button(page, 'Reassign 40 tasks').click();
 
-  const bens = async () => (await day.stored('tasks')).filter(task => task.assignee_id === ben);
+  const bens = async () => (await campus.list('tasks')).filter(task => task.assignee_id === ben);
   await expect.poll(bens).toHaveLength(40);
   expect(taps).toBeGreaterThan(0);
   expect(taps).toBeLessThanOrEqual(10);
@@ -41,8 +32,8 @@ test('handing one person’s week to another takes at most 10 taps', async ({
   await expect(radio(page, 'Tess Sample · 41')).toBeAttached();
 });
 
-test('tasks from several days move and keep their spacing', async ({ day, openSchedule }) => {
-  for (const dueIn of [0, 1, 2]) await day.schedule({ room: `${dueIn}`, dueIn });
+test('tasks from several days move and keep their spacing', async ({ openSchedule, campus }) => {
+  for (const dueIn of [0, 1, 2]) await campus.schedule({ room: `${dueIn}`, dueIn });
   const page = await openSchedule();
   await button(page, 'Select').first().click();
   await page.getByRole('checkbox', { name: 'Room 0' }).click();
@@ -53,36 +44,38 @@ test('tasks from several days move and keep their spacing', async ({ day, openSc
   await expect(page.getByText('They will be due Feb 1, 2027 to Feb 3, 2027.')).toBeVisible();
   await button(page, 'Move 2 tasks').click();
   await expect
-    .poll(() => day.taskStates())
+    .poll(() => campus.taskStates())
     .toEqual(['2027-01-28 open', '2027-02-01 open', '2027-02-03 open']);
 });
 
 test('a projected repeat is reassigned without touching the task before it', async ({
-  day,
   openSchedule,
+  server,
+  campus,
 }) => {
-  const { assignee_id } = await day.schedule();
-  const ben = await addBen(day);
+  const { assignee_id } = await campus.schedule();
+  const ben = await addBen(server);
   const page = await openSchedule();
   await button(page, 'Next week').click();
   await card(page, 'Projected').click();
   await button(page, 'Reassign').click();
-  await choose(page, 'Assign to', 'Ben Sample');
+  await pick(page, 'Assign to', 'Ben Sample');
   await radio(page, 'From now on').click();
   await button(page, 'Reassign 1 task').click();
   await expect
-    .poll(() => day.stored('tasks'))
+    .poll(() => campus.list('tasks'))
     .toMatchObject([{ assignee_id, repeat_changes: [{ value: ben, only_this_time: false }] }]);
 });
 
 test('next week’s leave is covered before this week’s task is done, in a week that was to be skipped', async ({
-  day,
+  server,
+  campus,
   openSchedule,
 }) => {
-  const task = await day.schedule();
+  const task = await campus.schedule();
   const skip = { from: '2027-02-03', to: '2027-02-03', reason: 'Tess is away' };
-  await day.put('tasks', { skip }, { id: task.id });
-  const ben = await addBen(day);
+  await campus.put('tasks', { id: task.id, skip });
+  const ben = await addBen(server);
   const page = await openSchedule();
   await card(page, /Room /).click();
   await button(page, 'Don’t skip Feb 3, 2027').click();
@@ -92,7 +85,7 @@ test('next week’s leave is covered before this week’s task is done, in a wee
   await button(page, 'Next week').click();
   await card(page, 'Projected').click();
   await button(page, 'Reassign').click();
-  await choose(page, 'Assign to', 'Ben Sample');
+  await pick(page, 'Assign to', 'Ben Sample');
   await expect(radio(page, 'This time only')).toBeChecked();
   await button(page, 'Reassign 1 task').click();
   await expect(radio(page, 'Ben Sample · 1')).toBeAttached();
@@ -101,10 +94,10 @@ test('next week’s leave is covered before this week’s task is done, in a wee
   await expect(page.getByText('On Wed, Feb 3: Ben Sample')).toBeVisible();
 
   await expect
-    .poll(() => day.stored('tasks'))
+    .poll(() => campus.list('tasks'))
     .toMatchObject([{ repeat_changes: [{ value: ben }] }]);
-  await day.inspect(task);
-  expect((await day.stored('tasks')).find(({ status }) => status === 'open')).toMatchObject({
+  await campus.inspect(task);
+  expect((await campus.list('tasks')).find(({ status }) => status === 'open')).toMatchObject({
     due_date: '2027-02-03',
     assignee_id: ben,
     usual_assignee_id: task.assignee_id,
@@ -112,10 +105,10 @@ test('next week’s leave is covered before this week’s task is done, in a wee
 });
 
 test('cancelling one week needs a reason, and the repeat goes on until it is stopped', async ({
-  day,
   openSchedule,
+  campus,
 }) => {
-  await day.schedule();
+  await campus.schedule();
   const page = await openSchedule();
   await selectAll(page);
   await button(page, 'Cancel').click();
@@ -124,7 +117,7 @@ test('cancelling one week needs a reason, and the repeat goes on until it is sto
   await page.getByRole('textbox', { name: 'Reason' }).fill('Water is off');
   await button(page, 'Cancel 1 task').click();
   await expect(card(page, /Cancelled.*Water is off/s)).toBeVisible();
-  await expect.poll(() => day.taskStates()).toEqual(['2027-01-27 cancelled', '2027-02-03 open']);
+  await expect.poll(() => campus.taskStates()).toEqual(['2027-01-27 cancelled', '2027-02-03 open']);
 
   await button(page, 'Next week').click();
   await selectAll(page);
@@ -133,15 +126,19 @@ test('cancelling one week needs a reason, and the repeat goes on until it is sto
   await page.getByRole('textbox', { name: 'Reason' }).fill('Lab closed');
   await button(page, 'Stop 1 series').click();
   await expect
-    .poll(() => day.taskStates())
+    .poll(() => campus.taskStates())
     .toEqual(['2027-01-27 cancelled', '2027-02-03 cancelled']);
 });
 
-test('a break is planned ahead from its own week, offline', async ({ day, openSchedule }) => {
-  const task = await day.schedule();
+test('a break is planned ahead from its own week, offline', async ({
+  openSchedule,
+  server,
+  campus,
+}) => {
+  const task = await campus.schedule();
   const page = await openSchedule();
   await button(page, 'Next week').click();
-  day.server.setFault('offline');
+  server.setFault('offline');
   await selectAll(page);
   await button(page, 'Cancel').click();
   await radio(page, 'Skip a range of dates').click();
@@ -152,12 +149,12 @@ test('a break is planned ahead from its own week, offline', async ({ day, openSc
   await expect(card(page, 'Will be skipped: Winter break')).toBeVisible();
   await expect(radio(page, 'Wed, Feb 10, 0 tasks')).toBeVisible();
 
-  day.server.setFault(undefined);
+  server.setFault(undefined);
   await expect
-    .poll(() => day.stored('tasks'), { timeout: 20_000 })
+    .poll(() => campus.list('tasks'), { timeout: 20_000 })
     .toMatchObject([{ status: 'open', skips: [{ reason: 'Winter break' }] }]);
-  await day.inspect(task);
-  expect(await day.taskStates()).toEqual([
+  await campus.inspect(task);
+  expect(await campus.taskStates()).toEqual([
     '2027-01-27 done',
     '2027-02-03 cancelled',
     '2027-02-10 cancelled',
@@ -166,17 +163,17 @@ test('a break is planned ahead from its own week, offline', async ({ day, openSc
 });
 
 test('a series done three weeks late shows as behind, and Catch up records what it missed', async ({
-  day,
   openSchedule,
+  campus,
 }) => {
-  await day.inspect(await day.schedule({ due_date: '2027-01-04' }));
+  await campus.inspect(await campus.schedule({ due_date: '2027-01-04' }));
   const page = await openSchedule();
   await expect(card(page, /Due Mon, Jan 11.*Behind by 3 dates/s)).toBeVisible();
   await selectAll(page);
   await button(page, 'Catch up').click();
   await button(page, 'Skip missed dates').click();
   await expect
-    .poll(() => day.taskStates())
+    .poll(() => campus.taskStates())
     .toEqual([
       '2027-01-04 done',
       '2027-01-11 cancelled',
@@ -187,13 +184,14 @@ test('a series done three weeks late shows as behind, and Catch up records what 
 });
 
 test('an inactive person keeps their tasks through an edit, until they are reassigned', async ({
-  day,
   openSchedule,
+  server,
+  campus,
 }) => {
-  const { admin, technician } = day.server;
-  for (let n = 0; n < 12; n++) await day.schedule({ room: `${100 + n}`, dueIn: n * 3 });
-  await day.put('users', { active: false }, { id: technician.user.id, as: admin });
-  const ben = await addBen(day);
+  const { admin, technician } = server;
+  for (let n = 0; n < 12; n++) await campus.schedule({ room: `${100 + n}`, dueIn: n * 3 });
+  await campus.put('users', { id: technician.user.id, active: false }, admin);
+  const ben = await addBen(server);
   const page = await openSchedule();
   await card(page, /Room 100.*Needs reassigning/s).click();
   await button(page, 'Edit').click();
@@ -201,7 +199,7 @@ test('an inactive person keeps their tasks through an edit, until they are reass
   await page.getByRole('textbox', { name: 'Title' }).fill('Renamed');
   await button(page, 'Save').click();
   await expect
-    .poll(async () => (await day.stored('tasks')).find(task => task.title === 'Renamed'))
+    .poll(async () => (await campus.list('tasks')).find(task => task.title === 'Renamed'))
     .toMatchObject({ assignee_id: technician.user.id });
   await button(page, 'Back').click();
 
@@ -209,10 +207,10 @@ test('an inactive person keeps their tasks through an edit, until they are reass
   await expect(notice).toBeVisible();
   await card(page, /^Reassign them/).click();
   await expect(radio(sheet(page, 'Reassign'), 'From now on')).toBeChecked();
-  await choose(page, 'Assign to', 'Ben Sample');
+  await pick(page, 'Assign to', 'Ben Sample');
   await button(page, 'Reassign 12 tasks').click();
   await expect(notice).toBeHidden();
   await expect
-    .poll(() => day.stored('tasks'))
+    .poll(() => campus.list('tasks'))
     .toMatchObject(Array(12).fill({ assignee_id: ben, usual_assignee_id: null }));
 });

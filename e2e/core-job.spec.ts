@@ -1,27 +1,21 @@
 // The core job from an empty database, through the screens alone. Each check builds on the last.
 import { dateIn, plusDays } from '@campus-safety/domain';
-import { expect, test, type Locator, type Page } from '@playwright/test';
+import { type Page } from '@playwright/test';
 import { formatDay } from '../apps/mobile/src/lib/format';
-import { ITEMS, shown, stopCard } from './support/day';
-import { answer, button, expectAnswer, expectSummary, runItem } from './support/run';
+import { EYEWASH_ITEMS } from './support/campus';
+import { expect, test, zoneAtNoon } from './support/fixtures';
+import { answer, expectAnswer, expectSummary, runItem } from './support/run';
 import { PASSWORD, startEmptyStandIn, type EmptyStandIn } from './support/stand-in';
+import { button, card, field, pick, shown } from './support/steps';
 
 test.describe.configure({ mode: 'serial' });
 
-const [PATH, WATER, TAG] = ITEMS;
-const timezoneId = 'America/Chicago';
+const [PATH, WATER, TAG] = EYEWASH_ITEMS;
+const timezoneId = zoneAtNoon();
 
 let server: EmptyStandIn;
 let manager: Page;
 let technician: Page;
-
-const field = (page: Page, name: string): Locator =>
-  page.getByLabel(name, { exact: true }).filter({ visible: true });
-
-async function choose(label: string, option: string): Promise<void> {
-  await manager.getByRole('button', { name: new RegExp(`^${label}`) }).click();
-  await manager.getByRole('radio', { name: option }).click();
-}
 
 test.beforeAll(async ({ browser }) => {
   server = await startEmptyStandIn({ listen: true });
@@ -69,7 +63,7 @@ test('acceptance check 2: a weekly inspection appears on the technician’s Home
   await button(manager, 'Add a template').click();
   await button(manager, 'New template').click();
   await field(manager, 'Name').fill('Eyewash check');
-  for (const [index, text] of ITEMS.entries()) {
+  for (const [index, text] of EYEWASH_ITEMS.entries()) {
     if (index > 0) await button(manager, 'Add item').click();
     await field(manager, `Item ${index + 1}`).fill(text);
   }
@@ -78,21 +72,21 @@ test('acceptance check 2: a weekly inspection appears on the technician’s Home
   await button(manager, 'Back').click();
 
   await button(manager, 'Schedule a task').click();
-  await choose('Template', 'Eyewash check');
+  await pick(manager, 'Template', 'Eyewash check');
   await button(manager, 'Location').click();
   await manager.getByRole('checkbox', { name: 'Room 204' }).click();
   await button(manager, 'Done (1)').click();
-  await choose('Assignee', 'Tess Sample');
+  await pick(manager, 'Assignee', 'Tess Sample');
   await manager.getByRole('radio', { name: 'Weekly' }).click();
   await button(manager, 'Schedule 1 task').click();
 
-  await expect(stopCard(technician, 'Eyewash check')).toContainText('Room 204');
+  await expect(card(technician, 'Eyewash check')).toContainText('Room 204');
 });
 
 test('acceptance check 3: Submit stays disabled and highlights the missing item', async () => {
   // Too short for all three items, so that Submit has to scroll.
   await technician.setViewportSize({ width: 390, height: 480 });
-  await stopCard(technician, 'Eyewash check').click();
+  await card(technician, 'Eyewash check').click();
   await button(technician, 'Start inspection').click();
   await answer(technician, PATH, 'Pass');
   await answer(technician, WATER, 'Pass');

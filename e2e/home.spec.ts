@@ -1,20 +1,26 @@
 // Home: the day's route, its counts, and the way from one stop to the next.
 import { startOfDay } from '@campus-safety/domain';
-import { expect, expectRunIn, ITEMS, shown, startNext, stopCard, test } from './support/day';
-import { answer, button, doInspection, expectAnswer } from './support/run';
+import { EYEWASH_ITEMS } from './support/campus';
+import { expect, test } from './support/fixtures';
+import { answer, doInspection, expectAnswer, expectRunIn, startNext } from './support/run';
+import { button, card, shown } from './support/steps';
 
-test('Home lists overdue, then today, by building, floor and room', async ({ day, open }) => {
-  await day.schedule({ room: '10', floor: '1' });
-  await day.schedule({ room: '1', floor: '2' });
-  await day.schedule({ room: '2', floor: '1' });
-  await day.schedule({ room: '7', building: 'Annex' });
-  await day.schedule({ room: '99', dueIn: -2 });
-  await day.schedule({ room: '300', dueIn: 1 });
-  await day.schedule({ room: '301', assignee_id: day.server.manager.user.id });
-  const page = await open('technician');
+test('Home lists overdue, then today, by building, floor and room', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.schedule({ room: '10', floor: '1' });
+  await campus.schedule({ room: '1', floor: '2' });
+  await campus.schedule({ room: '2', floor: '1' });
+  await campus.schedule({ room: '7', building: 'Annex' });
+  await campus.schedule({ room: '99', dueIn: -2 });
+  await campus.schedule({ room: '300', dueIn: 1 });
+  await campus.schedule({ room: '301', assignee_id: server.manager.user.id });
+  const page = await deviceOf(server.technician);
 
   await expect(shown(page, '0 of 5 done')).toBeVisible();
-  await expect(stopCard(page, 'Room 99')).toBeInViewport({ ratio: 1 });
+  await expect(card(page, 'Room 99')).toBeInViewport({ ratio: 1 });
   const rows = page.getByText(/^(Overdue|Today|Annex|Science Hall|Room \d+)$/);
   const topToBottom = () =>
     rows.evaluateAll(elements =>
@@ -32,20 +38,24 @@ test('Home lists overdue, then today, by building, floor and room', async ({ day
     );
 });
 
-test('Home shows the user’s open issues and counts expiring containers', async ({ day, open }) => {
-  const { room_id } = await day.schedule();
-  const { technician } = day.server;
+test('Home shows the user’s open issues and counts expiring containers', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  const { room_id } = await campus.schedule();
+  const { technician } = server;
   const issue = { severity: 'low', room_id };
-  await day.put('issues', { ...issue, title: 'Reported by me' }, { as: technician });
-  await day.put('issues', { ...issue, title: 'Given to me', assignee_id: technician.user.id });
-  await day.put('issues', { ...issue, title: 'Put right', status: 'resolved' }, { as: technician });
-  await day.put('issues', { ...issue, title: 'Not mine' });
+  await campus.put('issues', { ...issue, title: 'Reported by me' }, technician);
+  await campus.put('issues', { ...issue, title: 'Given to me', assignee_id: technician.user.id });
+  await campus.put('issues', { ...issue, title: 'Put right', status: 'resolved' }, technician);
+  await campus.put('issues', { ...issue, title: 'Not mine' });
   const container = { chemical_name: 'Ethanol', amount: 1, unit: 'L', room_id };
   for (const days of [-1, 0, 30, 31]) {
-    const dates = { received_date: day.date(-90), expiry_date: day.date(days) };
-    await day.put('containers', { ...container, ...dates });
+    const dates = { received_date: campus.date(-90), expiry_date: campus.date(days) };
+    await campus.put('containers', { ...container, ...dates });
   }
-  const page = await open('technician');
+  const page = await deviceOf(server.technician);
 
   await expect(button(page, 'Containers expiring within 30 days: 2')).toBeVisible();
   await expect(button(page, 'Containers expired: 1')).toBeVisible();
@@ -54,30 +64,34 @@ test('Home shows the user’s open issues and counts expiring containers', async
   await expect(button(page, 'Overview')).toHaveCount(0);
 });
 
-test('Home turns over by itself at the campus’s midnight', async ({ day, open }) => {
-  await day.schedule({ room: '1' });
-  await day.schedule({ room: '2', dueIn: 1 });
-  const page = await open('technician');
-  const midnight = Date.parse(startOfDay(day.date(1), day.server.institution.time_zone));
+test('Home turns over by itself at the campus’s midnight', async ({ deviceOf, server, campus }) => {
+  await campus.schedule({ room: '1' });
+  await campus.schedule({ room: '2', dueIn: 1 });
+  const page = await deviceOf(server.technician);
+  const midnight = Date.parse(startOfDay(campus.date(1), server.institution.time_zone));
   await page.clock.install({ time: midnight - 10 * 60_000 });
   await page.reload();
   await expect(shown(page, '0 of 1 done')).toBeVisible();
 
   await page.clock.fastForward('05:00');
-  await expect(stopCard(page, 'Room 1')).not.toContainText('Overdue');
+  await expect(card(page, 'Room 1')).not.toContainText('Overdue');
   await page.clock.fastForward('05:00');
-  await expect(stopCard(page, 'Room 1')).toContainText('Overdue');
-  await expect(stopCard(page, 'Room 2')).toBeVisible();
+  await expect(card(page, 'Room 1')).toContainText('Overdue');
+  await expect(card(page, 'Room 2')).toBeVisible();
 });
 
-test('a second room on one template begins blank, and the first resumes', async ({ day, open }) => {
-  await day.schedule({ room: '204' });
-  await day.schedule({ room: '205' });
-  const page = await open('technician');
+test('a second room on one template begins blank, and the first resumes', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.schedule({ room: '204' });
+  await campus.schedule({ room: '205' });
+  const page = await deviceOf(server.technician);
   await startNext(page);
-  await answer(page, ITEMS[0], 'N/A');
+  await answer(page, EYEWASH_ITEMS[0], 'N/A');
   await button(page, 'Back').click();
-  await expect(stopCard(page, 'Room 204')).toContainText('1 of 3 answered');
+  await expect(card(page, 'Room 204')).toContainText('1 of 3 answered');
 
   await startNext(page);
   await expectRunIn(page, '205');
@@ -87,13 +101,17 @@ test('a second room on one template begins blank, and the first resumes', async 
 
   await button(page, 'Resume').click();
   await expectRunIn(page, '204');
-  await expectAnswer(page, ITEMS[0], 'N/A');
+  await expectAnswer(page, EYEWASH_ITEMS[0], 'N/A');
 });
 
-test('N passes take N+2 taps, from Home and from the last summary', async ({ day, open }) => {
+test('N passes take N+2 taps, from Home and from the last summary', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
   const items = Array.from({ length: 12 }, (_, n) => `Check ${n + 1}`);
-  for (const room of ['1', '2']) await day.schedule({ room, items });
-  const page = await open('technician');
+  for (const room of ['1', '2']) await campus.schedule({ room, items });
+  const page = await deviceOf(server.technician);
   const taps = await page.evaluateHandle(() => {
     const counter = { count: 0 };
     addEventListener('pointerdown', () => (counter.count += 1), true);
@@ -117,13 +135,17 @@ test('N passes take N+2 taps, from Home and from the last summary', async ({ day
   await expect(shown(page, '2 of 2 done')).toBeVisible();
 });
 
-test('Next stop never leads to a repeat, and Back never reopens a run', async ({ day, open }) => {
-  await day.schedule({ room: '1', dueIn: -23 });
-  await day.schedule({ room: '2', dueIn: -7 });
-  const page = await open('technician');
+test('Next stop never leads to a repeat, and Back never reopens a run', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.schedule({ room: '1', dueIn: -23 });
+  await campus.schedule({ room: '2', dueIn: -7 });
+  const page = await deviceOf(server.technician);
   await startNext(page);
   await doInspection(page);
-  await expect(shown(page, `Next due ${day.words(-16)}`)).toContainText('behind');
+  await expect(shown(page, `Next due ${campus.words(-16)}`)).toContainText('behind');
   await button(page, 'Next stop').click();
   await expectRunIn(page, '2');
   await doInspection(page);
@@ -132,16 +154,20 @@ test('Next stop never leads to a repeat, and Back never reopens a run', async ({
   await page.goBack();
   await expect(shown(page, '2 of 2 done')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Just done, and due again' })).toBeVisible();
-  await expect(stopCard(page, 'Room 1')).toContainText('Overdue');
+  await expect(card(page, 'Room 1')).toContainText('Overdue');
   await expect(button(page, 'Start next')).toHaveCount(0);
 });
 
-test('work that is coming up can be started early from Schedule', async ({ day, open }) => {
-  await day.schedule({ dueIn: 1 });
-  const page = await open('technician');
+test('work that is coming up can be started early from Schedule', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.schedule({ dueIn: 1 });
+  const page = await deviceOf(server.technician);
   await button(page, 'Coming up').click();
-  await stopCard(page, 'Eyewash check').first().click();
+  await card(page, 'Eyewash check').first().click();
   await button(page, 'Start inspection').click();
   await doInspection(page);
-  await expect(shown(page, `Next due ${day.words(8)}`)).toBeVisible();
+  await expect(shown(page, `Next due ${campus.words(8)}`)).toBeVisible();
 });

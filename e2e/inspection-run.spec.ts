@@ -1,25 +1,31 @@
 // The run: answers, notes, photos and issues, and what happens when the world changes under it.
 import type { Locator, Page } from '@playwright/test';
-import sharp from 'sharp';
-import { expect, ITEMS, shown, startNext, stopCard, test } from './support/day';
+import { EYEWASH_ITEMS } from './support/campus';
+import { expect, test } from './support/fixtures';
+import { addPhotos } from './support/photos';
 import {
   answer,
-  button,
   doInspection,
   expectAnswer,
   expectSummary,
   passTheRest,
   runItem,
+  startNext,
 } from './support/run';
+import { button, card, press, shown } from './support/steps';
 
-const [PATH, WATER, TAG] = ITEMS;
+const [PATH, WATER, TAG] = EYEWASH_ITEMS;
 
 const noteOf = (page: Page, item: string): Locator =>
   runItem(page, item).getByRole('textbox', { name: 'Note' });
 
-test('answers are large, none is preselected, and quick taps all count', async ({ day, open }) => {
-  await day.schedule();
-  const page = await open('technician');
+test('answers are large, none is preselected, and quick taps all count', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.schedule();
+  const page = await deviceOf(server.technician);
   await startNext(page);
   await expect(page.getByRole('button', { pressed: true })).toHaveCount(0);
   for (const name of ['Pass', 'Fail', 'N/A']) {
@@ -28,30 +34,38 @@ test('answers are large, none is preselected, and quick taps all count', async (
   }
   await button(page, 'Pass').evaluateAll(all => all.forEach(one => (one as HTMLElement).click()));
   await button(page, 'Back').click();
-  await expect(stopCard(page, 'Room 204')).toContainText('3 of 3 answered');
+  await expect(card(page, 'Room 204')).toContainText('3 of 3 answered');
 });
 
-test('Submit tapped twice finishes once and stays on the summary', async ({ day, open }) => {
-  await day.schedule({ room: '1' });
-  await day.schedule({ room: '2', repeat: 'none' });
-  const page = await open('technician');
+test('Submit tapped twice finishes once and stays on the summary', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.schedule({ room: '1' });
+  await campus.schedule({ room: '2', repeat: 'none' });
+  const page = await deviceOf(server.technician);
   await startNext(page);
   await passTheRest(page);
   await button(page, 'Submit').dblclick({ delay: 60 });
 
-  await expect(shown(page, `Next due ${day.words(7)}`)).toBeVisible();
+  await expect(shown(page, `Next due ${campus.words(7)}`)).toBeVisible();
   await expect
-    .poll(() => day.taskStates())
-    .toEqual([`${day.date()} done`, `${day.date()} open`, `${day.date(7)} open`]);
-  expect(await day.stored('inspections')).toHaveLength(1);
+    .poll(() => campus.taskStates())
+    .toEqual([`${campus.date()} done`, `${campus.date()} open`, `${campus.date(7)} open`]);
+  expect(await campus.list('inspections')).toHaveLength(1);
   await expectSummary(page);
 });
 
-test('a killed app resumes with its answers and a half-typed note', async ({ day, open }) => {
+test('a killed app resumes with its answers and a half-typed note', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
   const items = Array.from({ length: 10 }, (_, n) => `Check ${n + 1}`);
-  await day.schedule({ items });
-  const page = await open('technician');
-  day.server.setFault('offline');
+  await campus.schedule({ items });
+  const page = await deviceOf(server.technician);
+  server.setFault('offline');
   await startNext(page);
   for (const item of items.slice(0, 6)) await answer(page, item, 'Pass');
   await button(runItem(page, 'Check 7'), 'Add note').click();
@@ -59,7 +73,7 @@ test('a killed app resumes with its answers and a half-typed note', async ({ day
 
   const reopened = await page.context().newPage();
   await page.close();
-  await reopened.goto(day.server.url);
+  await reopened.goto(server.url);
   await button(reopened, 'Resume').click();
   await expect(reopened.getByRole('button', { name: 'Pass', pressed: true })).toHaveCount(6);
   await expect(noteOf(reopened, 'Check 7')).toHaveValue('The cap is cr');
@@ -67,12 +81,13 @@ test('a killed app resumes with its answers and a half-typed note', async ({ day
 });
 
 test('a run finishes on the items it began with, whatever the template becomes', async ({
-  day,
-  open,
+  deviceOf,
+  server,
+  campus,
 }) => {
-  const task = await day.schedule();
-  const page = await open('technician');
-  day.server.setFault(request => (request.headers['sec-fetch-mode'] ? 'offline' : undefined));
+  const task = await campus.schedule();
+  const page = await deviceOf(server.technician);
+  server.setFault(request => (request.headers['sec-fetch-mode'] ? 'offline' : undefined));
   await startNext(page);
   await answer(page, PATH, 'Pass');
   await answer(page, WATER, 'N/A');
@@ -81,13 +96,13 @@ test('a run finishes on the items it began with, whatever the template becomes',
     { id: 'item-2', text: TAG },
     { id: 'item-3', text: 'Added' },
   ];
-  await day.put('templates', { items, archived: true }, { id: task.template_id! });
-  day.server.setFault(undefined);
+  await campus.put('templates', { id: task.template_id, items, archived: true });
+  server.setFault(undefined);
   await page.reload();
   await doInspection(page);
-  await expect.poll(() => day.taskStates()).toContain(`${day.date()} done`);
+  await expect.poll(() => campus.taskStates()).toContain(`${campus.date()} done`);
 
-  const manager = await open('manager', `/tasks/${task.id}`);
+  const manager = await deviceOf(server.manager, { path: `/tasks/${task.id}` });
   await button(manager, 'View record').click();
   await expect(runItem(manager, PATH)).toContainText('Pass');
   await expect(runItem(manager, WATER)).toContainText('N/A');
@@ -95,20 +110,24 @@ test('a run finishes on the items it began with, whatever the template becomes',
   await expect(manager.getByText(/Reworded|Added/)).toHaveCount(0);
 });
 
-test('a Fail shows last time’s failure and the room’s open issues', async ({ day, open }) => {
-  const earlier = await day.schedule({ repeat: 'none' });
-  await day.inspect(earlier, { 1: 'Barely a trickle' });
-  const elsewhere = await day.schedule({ room: '205', repeat: 'none' });
-  await day.inspect(elsewhere, { 0: 'Blocked by boxes' });
+test('a Fail shows last time’s failure and the room’s open issues', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  const earlier = await campus.schedule({ repeat: 'none' });
+  await campus.inspect(earlier, { 1: 'Barely a trickle' });
+  const elsewhere = await campus.schedule({ room: '205', repeat: 'none' });
+  await campus.inspect(elsewhere, { 0: 'Blocked by boxes' });
   for (const [title, { room_id }, status] of [
     ['Weak flow', earlier, 'open'],
     ['Old leak', earlier, 'resolved'],
     ['Next door', elsewhere, 'open'],
   ] as const) {
-    await day.put('issues', { title, room_id, status, severity: 'low' });
+    await campus.put('issues', { title, room_id, status, severity: 'low' });
   }
-  await day.schedule();
-  const page = await open('technician');
+  await campus.schedule();
+  const page = await deviceOf(server.technician);
   await startNext(page);
 
   await expect(runItem(page, WATER)).toContainText('Failed last time here: Barely a trickle');
@@ -119,9 +138,9 @@ test('a Fail shows last time’s failure and the room’s open issues', async ({
   await expect(button(page, 'Raise issue')).toBeInViewport();
 });
 
-test('a Fail with no note asks before it is submitted', async ({ day, open }) => {
-  await day.schedule();
-  const page = await open('technician');
+test('a Fail with no note asks before it is submitted', async ({ deviceOf, server, campus }) => {
+  await campus.schedule();
+  const page = await deviceOf(server.technician);
   await startNext(page);
   await answer(page, PATH, 'Fail');
   await passTheRest(page);
@@ -136,9 +155,13 @@ test('a Fail with no note asks before it is submitted', async ({ day, open }) =>
   await expectSummary(page);
 });
 
-test('an overlong note is flagged, and the answers are still saved', async ({ day, open }) => {
-  await day.schedule();
-  const page = await open('technician');
+test('an overlong note is flagged, and the answers are still saved', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.schedule();
+  const page = await deviceOf(server.technician);
   await startNext(page);
   await answer(page, PATH, 'Fail');
   await noteOf(page, PATH).fill('x'.repeat(2001));
@@ -146,16 +169,17 @@ test('an overlong note is flagged, and the answers are still saved', async ({ da
   await button(page, 'Submit').click();
   await expect(runItem(page, PATH)).toContainText('Use at most 2000 characters.');
   await expect(noteOf(page, PATH)).toBeFocused();
-  await expect.poll(async () => (await day.stored('inspections'))[0]?.results.length).toBe(3);
-  expect(await day.taskStates()).toEqual([`${day.date()} in_progress`]);
+  await expect.poll(async () => (await campus.list('inspections'))[0]?.results.length).toBe(3);
+  expect(await campus.taskStates()).toEqual([`${campus.date()} in_progress`]);
 });
 
 test('a save that fails is shown, and the answer is kept for another try', async ({
-  day,
-  open,
+  deviceOf,
+  server,
+  campus,
 }) => {
-  await day.schedule();
-  const page = await open('technician');
+  await campus.schedule();
+  const page = await deviceOf(server.technician);
   await startNext(page);
   const freeTheDisk = await page.evaluateHandle(() => {
     const { put } = IDBObjectStore.prototype;
@@ -176,36 +200,36 @@ test('a save that fails is shown, and the answer is kept for another try', async
 });
 
 test('with the camera denied, an item takes five photos from the library', async ({
-  day,
-  open,
+  deviceOf,
+  server,
+  campus,
 }) => {
-  await day.schedule();
-  const page = await open('technician');
+  await campus.schedule();
+  const page = await deviceOf(server.technician);
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () =>
       Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
   });
   await startNext(page);
-  const chooser = page.waitForEvent('filechooser');
-  await button(runItem(page, PATH), 'Add photo').click();
-  const picture = sharp({ create: { width: 80, height: 60, channels: 3, background: 'teal' } });
-  const buffer = await picture.png().toBuffer();
-  const files = [1, 2, 3, 4, 5, 6].map(n => ({ name: `${n}.png`, mimeType: 'image/png', buffer }));
-  await (await chooser).setFiles(files);
+  await addPhotos(button(runItem(page, PATH), 'Add photo'), 6, 'png');
 
   await expect(page.getByRole('button', { name: /^View photo/ })).toHaveCount(5);
   await expect(button(runItem(page, PATH), 'Add photo')).toHaveCount(0);
   await doInspection(page);
-  await expect.poll(() => day.taskStates()).toContain(`${day.date()} done`);
+  await expect.poll(() => campus.taskStates()).toContain(`${campus.date()} done`);
 
-  const [record] = await day.stored('inspections');
-  const manager = await open('manager', `/inspections/${record!.id}`);
+  const [record] = await campus.list('inspections');
+  const manager = await deviceOf(server.manager, { path: `/inspections/${record!.id}` });
   await expect(runItem(manager, PATH).locator('img')).toHaveCount(5);
 });
 
-test('a draft is discarded after a question, and the task starts blank', async ({ day, open }) => {
-  await day.schedule();
-  const page = await open('technician');
+test('a draft is discarded after a question, and the task starts blank', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.schedule();
+  const page = await deviceOf(server.technician);
   await startNext(page);
   await answer(page, PATH, 'Pass');
   await button(page, 'Discard draft').click();
@@ -218,40 +242,37 @@ test('a draft is discarded after a question, and the task starts blank', async (
   await expect(shown(page, '0 of 3 answered')).toBeVisible();
 });
 
-test('a colleague’s draft can be read and not changed', async ({ day, open }) => {
-  const task = await day.schedule();
+test('a colleague’s draft can be read and not changed', async ({ deviceOf, server, campus }) => {
+  const task = await campus.schedule();
   const results = [{ item_id: 'item-0', answer: 'fail', note: 'Boxes in the way' }];
-  await day.put('inspections', { task_id: task.id, results }, { as: day.server.technician });
-  const page = await open('manager', `/tasks/${task.id}`);
+  await campus.put('inspections', { task_id: task.id, results }, server.technician);
+  const page = await deviceOf(server.manager, { path: `/tasks/${task.id}` });
   await button(page, 'View their answers').click();
   await expect(runItem(page, PATH)).toContainText('Boxes in the way');
   await expect(runItem(page, WATER)).toContainText('Not answered');
   await expect(page.getByRole('button', { name: /^(Pass|Submit)$/ })).toHaveCount(0);
 });
 
-test('a run whose task is cancelled meanwhile is kept as an extra', async ({ day, open }) => {
-  const task = await day.schedule();
-  const page = await open('technician');
+test('a run whose task is cancelled meanwhile is kept as an extra', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  const task = await campus.schedule();
+  const page = await deviceOf(server.technician);
   await startNext(page);
-  await day.put('tasks', { status: 'cancelled', cancel_reason: 'Lab closed' }, { id: task.id });
+  await campus.put('tasks', { id: task.id, status: 'cancelled', cancel_reason: 'Lab closed' });
   await expect(shown(page, 'This task was cancelled')).toBeVisible();
   await doInspection(page);
   await expect(shown(page, 'Extra: task was cancelled')).toBeVisible();
 });
 
-test('the core job can be done by keyboard alone', async ({ day, open }) => {
-  await day.schedule({ room: '1' });
-  await day.schedule({ room: '2' });
-  const page = await open('technician');
-  async function press(control: Locator, key = 'Enter'): Promise<void> {
-    await expect(control).toBeVisible();
-    const isFocused = () => control.evaluate(element => element === document.activeElement);
-    for (let tabs = 0; tabs < 30 && !(await isFocused()); tabs++) await page.keyboard.press('Tab');
-    await expect(control).toBeFocused();
-    await page.keyboard.press(key);
-  }
+test('the core job can be done by keyboard alone', async ({ deviceOf, server, campus }) => {
+  await campus.schedule({ room: '1' });
+  await campus.schedule({ room: '2' });
+  const page = await deviceOf(server.technician);
 
-  await press(stopCard(page, 'Room 1'));
+  await press(card(page, 'Room 1'));
   await press(button(page, 'Start inspection'));
   await press(button(runItem(page, PATH), 'Pass'), 'Space');
   await press(button(page, 'Submit'));

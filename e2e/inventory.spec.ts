@@ -3,16 +3,17 @@ import { plusDays } from '@campus-safety/domain';
 import { expect, test } from './support/fixtures';
 import {
   answerDialog,
-  card,
+  button,
+  cardTitled,
   choose,
   expectErrors,
   field,
   pick,
+  pickDate,
   shown,
+  shownExactly,
   titlesInOrder,
-  typeDate,
-} from './support/records';
-import { button } from './support/run';
+} from './support/steps';
 
 async function addRooms(campus) {
   const { id: building_id } = await campus.put('buildings', { name: 'Science Hall', code: 'SCI' });
@@ -47,7 +48,7 @@ test('acceptance check 5: a bad CAS check digit is refused, and a good one saves
   await addRooms(campus);
   const page = await deviceOf(server.technician);
   await page.goto('/app/inventory');
-  await expect(shown(page, 'No containers in stock')).toBeVisible();
+  await expect(shownExactly(page, 'No containers in stock')).toBeVisible();
   await button(page, 'Add container').last().click();
   await fillEthanol(page, '2');
   await field(page, 'CAS number').fill('64-17-6');
@@ -56,7 +57,7 @@ test('acceptance check 5: a bad CAS check digit is refused, and a good one saves
 
   await field(page, 'CAS number').fill('64-17-5');
   await button(page, 'Save container').click();
-  await expect(card(page, 'Ethanol')).toContainText('2 L · CAS 64-17-5');
+  await expect(cardTitled(page, 'Ethanol')).toContainText('2 L · CAS 64-17-5');
   await expect.poll(() => campus.list('containers')).toMatchObject([{ cas: '64-17-5', amount: 2 }]);
 });
 
@@ -73,14 +74,14 @@ test('acceptance check 6: a container expiring in 10 days is flagged and counted
   await expect(count.getByText('0', { exact: true })).toBeVisible();
 
   await page.getByRole('tab', { name: 'Inventory' }).click();
-  await expect(card(page, 'Ether')).toContainText('Expired');
-  await card(page, 'Acetone').click();
+  await expect(cardTitled(page, 'Ether')).toContainText('Expired');
+  await cardTitled(page, 'Acetone').click();
   await button(page, 'Edit').click();
-  await typeDate(page, 'Expiry date', plusDays(today, 10));
+  await pickDate(page, 'Expiry date', plusDays(today, 10));
   await button(page, 'Save container').click();
-  await expect(shown(page, 'Near expiry')).toBeVisible();
+  await expect(shownExactly(page, 'Near expiry')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(card(page, 'Acetone')).toContainText('Near expiry');
+  await expect(cardTitled(page, 'Acetone')).toContainText('Near expiry');
 
   // A search left behind must not hide what Home counted.
   await page.getByRole('searchbox').fill('ether');
@@ -88,7 +89,7 @@ test('acceptance check 6: a container expiring in 10 days is flagged and counted
   await count.getByText('1', { exact: true }).click();
   await expect.poll(() => titlesInOrder(page, ['Acetone', 'Ether'])).toEqual(['Acetone']);
   await choose(page, 'Active');
-  await expect(card(page, 'Ether')).toBeVisible();
+  await expect(cardTitled(page, 'Ether')).toBeVisible();
 });
 
 test('acceptance check 7: disposal needs a reason, and moves the container under Disposed', async ({
@@ -99,7 +100,7 @@ test('acceptance check 7: disposal needs a reason, and moves the container under
   await (await addRooms(campus)).stock('Acetone');
   const page = await deviceOf(server.technician);
   await page.goto('/app/inventory');
-  await card(page, 'Acetone').click();
+  await cardTitled(page, 'Acetone').click();
   await button(page, 'Dispose').click();
   await field(page, 'Reason').fill('  ');
   await button(page, 'Save disposal').click();
@@ -107,12 +108,12 @@ test('acceptance check 7: disposal needs a reason, and moves the container under
 
   await field(page, 'Reason').fill('Collected as waste');
   await button(page, 'Save disposal').click();
-  await expect(shown(page, 'Disposed of')).toBeVisible();
+  await expect(shownExactly(page, 'Disposed of')).toBeVisible();
   await expect(button(page, 'Edit')).toBeHidden();
   await button(page, 'Back').click();
-  await expect(shown(page, 'No containers in stock')).toBeVisible();
+  await expect(shownExactly(page, 'No containers in stock')).toBeVisible();
   await choose(page, 'Disposed');
-  await expect(card(page, 'Acetone')).toContainText('Disposed');
+  await expect(cardTitled(page, 'Acetone')).toContainText('Disposed');
   await expect
     .poll(() => campus.list('containers'))
     .toMatchObject([{ status: 'disposed', disposal_reason: 'Collected as waste' }]);
@@ -159,13 +160,15 @@ test('an edit keeps a stored amount and a colleague’s change, and goes in the 
   await field(page, 'Amount').fill('1.125');
   await pick(page, 'Room', 'Store');
   await button(page, 'Save container').click();
-  await expect(shown(page, 'From Science Hall · Room 204 to Science Hall · Store')).toBeVisible();
-  await expect(shown(page, 'Amount changed')).toBeHidden();
+  await expect(
+    shownExactly(page, 'From Science Hall · Room 204 to Science Hall · Store')
+  ).toBeVisible();
+  await expect(shownExactly(page, 'Amount changed')).toBeHidden();
 
   await button(page, 'Edit').click();
   await field(page, 'Amount').fill('0.75');
   await button(page, 'Save container').click();
-  await expect(shown(page, 'From 1.125 L to 0.75 L')).toBeVisible();
+  await expect(shownExactly(page, 'From 1.125 L to 0.75 L')).toBeVisible();
   await expect
     .poll(() => campus.list('containers'))
     .toMatchObject([{ cas: '67-64-1', amount: 0.75 }]);
@@ -205,9 +208,9 @@ test('a long list scrolls to its last container', async ({ deviceOf, server, cam
   await Promise.all(Array.from({ length: 450 }, (_, index) => stock(`Buffer ${index + 1}`)));
   const page = await deviceOf(server.technician);
   await page.getByRole('tab', { name: 'Inventory' }).click();
-  await card(page, 'Buffer 1').hover();
+  await cardTitled(page, 'Buffer 1').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 50_000);
-    expect(await card(page, 'Buffer 450').count()).toBe(1);
+    expect(await cardTitled(page, 'Buffer 450').count()).toBe(1);
   }).toPass({ intervals: [100] });
 });

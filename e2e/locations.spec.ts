@@ -1,20 +1,13 @@
 // Buildings and rooms: adding, pasting, editing and deleting them.
-import { expect, test } from './support/campus-set-up';
-import { button } from './support/run';
-
-const liveRooms = async server => (await server.list('rooms')).filter(room => !room.deleted_at);
-
-async function scienceHall(server) {
-  const building = await server.put('buildings', { name: 'Science Hall', code: 'SCI' });
-  const room = await server.put('rooms', { building_id: building.id, name: '204' });
-  return { building, room };
-}
+import { expect, test } from './support/fixtures';
+import { button } from './support/steps';
 
 test('a new institution is asked for a building, and bad coordinates lose nothing', async ({
-  openAs,
+  deviceOf,
   server,
+  campus,
 }) => {
-  const page = await openAs('manager', '/locations');
+  const page = await deviceOf(server.manager, { path: '/locations' });
   await expect(page.getByText('Add your first building')).toBeVisible();
   await button(page, 'Add building').click();
   await page.getByLabel('Name').fill('Science Hall');
@@ -30,16 +23,17 @@ test('a new institution is asked for a building, and bad coordinates lose nothin
   await page.getByLabel('Code').fill('SH');
   await button(page, 'Save').click();
   await expect
-    .poll(() => server.list('buildings'))
+    .poll(() => campus.list('buildings'))
     .toMatchObject([{ name: 'Science Hall', code: 'SH', lat: 41.7897, lng: -87.5997 }]);
 });
 
 test('rooms pasted from a spreadsheet are previewed, and added once each', async ({
-  openAs,
+  deviceOf,
   server,
+  campus,
 }) => {
-  const { building } = await scienceHall(server);
-  const page = await openAs('manager', `/locations/${building.id}`);
+  const { building } = await campus.addScienceHall();
+  const page = await deviceOf(server.manager, { path: `/locations/${building.id}` });
   await button(page, 'Add rooms').click();
   const lines = page.getByRole('textbox', { name: 'Rooms' });
   await lines.fill('101, 102');
@@ -57,23 +51,24 @@ test('rooms pasted from a spreadsheet are previewed, and added once each', async
     await expect(page.getByRole('button', { name })).toBeVisible();
   }
   await expect
-    .poll(async () => (await liveRooms(server)).map(room => room.name).sort())
+    .poll(async () => (await campus.list('rooms')).map(room => room.name).sort())
     .toEqual(['10', '2', '204', 'Loading dock']);
 });
 
 test('acceptance check 12: a room that holds a container is not deleted, and the container is listed', async ({
-  openAs,
+  deviceOf,
   server,
+  campus,
 }) => {
-  const { building, room } = await scienceHall(server);
-  await server.put('containers', {
+  const { building, room } = await campus.addScienceHall();
+  await campus.put('containers', {
     chemical_name: 'Ethanol',
     amount: 1,
     unit: 'L',
     room_id: room.id,
     received_date: '2026-01-05',
   });
-  const page = await openAs('manager', `/locations/${building.id}`);
+  const page = await deviceOf(server.manager, { path: `/locations/${building.id}` });
   await button(page, 'Delete Room 204').click();
   await button(page, 'Delete').click();
 
@@ -81,12 +76,16 @@ test('acceptance check 12: a room that holds a container is not deleted, and the
   await expect(refusal.getByRole('alert')).toContainText('can’t be deleted');
   await refusal.getByRole('button', { name: /Ethanol/ }).click();
   await expect(page).toHaveURL(/\/containers\//);
-  expect(await liveRooms(server)).toHaveLength(1);
+  expect(await campus.list('rooms')).toHaveLength(1);
 });
 
-test('a building is held by its rooms, and can go once they have', async ({ openAs, server }) => {
-  await scienceHall(server);
-  const page = await openAs('manager', '/locations');
+test('a building is held by its rooms, and can go once they have', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.addScienceHall();
+  const page = await deviceOf(server.manager, { path: '/locations' });
   await page.getByRole('button', { name: /Science Hall/ }).click();
   await button(page, 'Delete building').click();
   await button(page, 'Delete').click();
@@ -102,23 +101,22 @@ test('a building is held by its rooms, and can go once they have', async ({ open
     await button(page, 'Delete').click();
   }
   await expect(page.getByText('Add your first building')).toBeVisible();
-  await expect
-    .poll(async () => (await server.list('buildings')).filter(building => !building.deleted_at))
-    .toEqual([]);
+  await expect.poll(() => campus.list('buildings')).toEqual([]);
 });
 
 test('a deletion that only the server can refuse brings the room back, with its holder', async ({
-  openAs,
+  deviceOf,
   server,
+  campus,
 }) => {
-  const { building, room } = await scienceHall(server);
-  const page = await openAs('manager', `/locations/${building.id}`);
+  const { building, room } = await campus.addScienceHall();
+  const page = await deviceOf(server.manager, { path: `/locations/${building.id}` });
   await expect(button(page, 'Delete Room 204')).toBeVisible();
   await page.context().setOffline(true);
   await button(page, 'Delete Room 204').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('No rooms yet')).toBeVisible();
-  await server.put('assets', {
+  await campus.put('assets', {
     type: 'aed',
     label: 'Hall AED',
     room_id: room.id,

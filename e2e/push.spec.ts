@@ -1,7 +1,8 @@
 // A critical issue reaches the managers. A test can't tap the system's notification, so the
 // browser's Notification is replaced by one that keeps what it was asked to show.
-import { expect, FIXED_USERS, test } from './support/campus-set-up';
-import { button } from './support/run';
+import { expect, test } from './support/fixtures';
+import { FIXED_USERS } from './support/stand-in';
+import { button } from './support/steps';
 
 const answering = answer => context =>
   context.addInitScript(permission => {
@@ -23,32 +24,35 @@ const answering = answer => context =>
 
 const raisedOn = page => page.evaluate(() => window.raised.map(({ title, body }) => [title, body]));
 
-async function reportCritical(server, title) {
-  const { id: building_id } = await server.put('buildings', { name: 'Science Hall', code: 'SCI' });
-  return server.put('issues', { title, severity: 'critical', building_id }, server.technician);
+async function reportCritical(server, campus, title) {
+  const { id: building_id } = await campus.put('buildings', { name: 'Science Hall', code: 'SCI' });
+  return campus.put('issues', { title, severity: 'critical', building_id }, server.technician);
 }
 
-const expectDelivered = server =>
+const expectDelivered = campus =>
   expect
-    .poll(() => server.list('notifications'))
+    .poll(() => campus.list('notifications'))
     .toMatchObject([{ delivered_at: expect.any(String) }]);
 
-const storedManager = async server =>
-  (await server.list('users')).find(user => user.id === FIXED_USERS.manager.id);
+const storedManager = async campus =>
+  (await campus.list('users')).find(user => user.id === FIXED_USERS.manager.id);
 
 test('acceptance check 10: a technician’s critical issue is pushed to a manager, and a tap opens it', async ({
-  openAs,
+  deviceOf,
   server,
+  campus,
 }) => {
-  const building = await server.put('buildings', { name: 'Science Hall', code: 'SCI' });
-  const manager = await openAs('manager', '/overview', answering('granted'));
-  await expect.poll(() => storedManager(server)).toMatchObject({ push_token: expect.any(String) });
+  const building = await campus.put('buildings', { name: 'Science Hall', code: 'SCI' });
+  const manager = await deviceOf(server.manager, {
+    path: '/overview',
+    prepare: answering('granted'),
+  });
+  await expect.poll(() => storedManager(campus)).toMatchObject({ push_token: expect.any(String) });
 
-  const technician = await openAs(
-    'technician',
-    `/issue-form?building_id=${building.id}`,
-    answering('granted')
-  );
+  const technician = await deviceOf(server.technician, {
+    path: `/issue-form?building_id=${building.id}`,
+    prepare: answering('granted'),
+  });
   await technician.getByLabel('Title').fill('Gas leak');
   await technician.getByRole('radio', { name: 'Critical' }).click();
   await technician.getByRole('button', { name: /^(Save|Submit|Report)/ }).click();
@@ -63,24 +67,25 @@ test('acceptance check 10: a technician’s critical issue is pushed to a manage
     0, 0,
   ]);
 
-  await expectDelivered(server);
+  await expectDelivered(campus);
   await manager.goto('/app/overview');
   await expect(button(manager, 'Critical: 1')).toBeVisible();
   expect(await raisedOn(manager)).toEqual([]);
 });
 
 test('with notifications denied, a waiting critical issue shows in the app and the lists work', async ({
-  openAs,
+  deviceOf,
   server,
+  campus,
 }) => {
-  await reportCritical(server, 'Gas leak');
-  const page = await openAs('manager', undefined, answering('denied'));
+  await reportCritical(server, campus, 'Gas leak');
+  const page = await deviceOf(server.manager, { prepare: answering('denied') });
   await expect(page.getByRole('alert')).toContainText('Critical issue: Gas leak');
   await button(page, 'Open critical issue').click();
   await expect(page.getByRole('heading', { name: 'Gas leak' })).toBeVisible();
   expect(await raisedOn(page)).toEqual([]);
-  await expectDelivered(server);
-  expect((await storedManager(server)).push_token).toBeNull();
+  await expectDelivered(campus);
+  expect((await storedManager(campus)).push_token).toBeNull();
 
   await page.goto('/app/issues');
   await expect(page.getByRole('button', { name: /Gas leak/ })).toBeVisible();
@@ -88,16 +93,16 @@ test('with notifications denied, a waiting critical issue shows in the app and t
   await expect(page.getByText('This device doesn’t allow notifications')).toBeVisible();
 });
 
-test('a manager who turned notifications off is not told', async ({ openAs, server }) => {
-  const page = await openAs('manager', '/profile', answering('granted'));
-  await expect.poll(() => storedManager(server)).toMatchObject({ push_token: expect.any(String) });
+test('a manager who turned notifications off is not told', async ({ deviceOf, server, campus }) => {
+  const page = await deviceOf(server.manager, { path: '/profile', prepare: answering('granted') });
+  await expect.poll(() => storedManager(campus)).toMatchObject({ push_token: expect.any(String) });
   await page.getByRole('switch', { name: 'Notifications' }).click();
   await expect
-    .poll(() => storedManager(server))
+    .poll(() => storedManager(campus))
     .toMatchObject({ notifications_enabled: false, push_token: null });
 
-  await reportCritical(server, 'Gas leak');
-  await expectDelivered(server);
+  await reportCritical(server, campus, 'Gas leak');
+  await expectDelivered(campus);
   expect(await raisedOn(page)).toEqual([]);
   await expect(button(page, 'Open critical issue')).toBeHidden();
 });

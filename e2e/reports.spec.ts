@@ -1,30 +1,22 @@
 // Issues and incidents, from the report to closing.
 import { randomUUID } from 'node:crypto';
 import { plusDays } from '@campus-safety/domain';
-import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
+import { addPhotos, SAMPLE_WIDTH } from './support/photos';
 import {
   answerDialog,
-  card,
+  button,
+  cardTitled,
   choose,
   expectErrors,
   field,
   pick,
+  pickDate,
   shown,
-  typeDate,
-} from './support/records';
-import { button } from './support/run';
+  shownExactly,
+} from './support/steps';
 
 const addBuilding = campus => campus.put('buildings', { name: 'Science Hall', code: 'SCI' });
-
-async function jpeg(background) {
-  const image = sharp({ create: { width: 320, height: 240, channels: 3, background } });
-  return {
-    name: `${background}.jpg`,
-    mimeType: 'image/jpeg',
-    buffer: await image.jpeg().toBuffer(),
-  };
-}
 
 const KEEPS_APP = { serviceWorkers: 'allow' } as const;
 
@@ -39,31 +31,29 @@ test('acceptance check 9: an issue filed offline with 2 photos reaches a second 
   await addBuilding(campus);
   const second = await deviceOf(server.manager);
   await second.goto('/app/issues');
-  await expect(shown(second, 'No issues to show')).toBeVisible();
+  await expect(shownExactly(second, 'No issues to show')).toBeVisible();
   const page = await deviceOf(server.technician, KEEPS_APP);
   await appIsKept(page);
   await page.context().grantPermissions([]);
   await page.context().setOffline(true);
 
   await button(page, 'Report').first().click();
-  await card(page, 'Issue').click();
+  await cardTitled(page, 'Issue').click();
   await field(page, 'Title').fill('Cracked sash');
   await pick(page, 'Building', 'Science Hall');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await (await chooser).setFiles([await jpeg('red'), await jpeg('blue')]);
-  await expect(shown(page, '2 of 5 photos')).toBeVisible();
+  await addPhotos(button(page, 'Add photo'), 2);
+  await expect(shownExactly(page, '2 of 5 photos')).toBeVisible();
   await button(page, 'Save issue').click();
-  await expect(shown(page, 'Pending')).toBeVisible();
+  await expect(shownExactly(page, 'Pending')).toBeVisible();
   expect(await campus.list('issues')).toEqual([]);
 
   await page.context().setOffline(false);
-  await expect(shown(page, 'Pending')).toBeHidden();
-  await card(second, 'Cracked sash').click();
+  await expect(shownExactly(page, 'Pending')).toBeHidden();
+  await cardTitled(second, 'Cracked sash').click();
   const photos = second.getByRole('button', { name: /^View photo/ }).locator('img');
   await expect
     .poll(() => photos.evaluateAll(images => images.map(image => image.naturalWidth)))
-    .toEqual([320, 320]);
+    .toEqual([SAMPLE_WIDTH, SAMPLE_WIDTH]);
 });
 
 test('a pending critical issue says that nobody has been told yet', async ({
@@ -81,9 +71,9 @@ test('a pending critical issue says that nobody has been told yet', async ({
   await expect(shown(page, /Nobody will be told until/)).toBeVisible();
   await pick(page, 'Building', 'Science Hall');
   await button(page, 'Save issue').click();
-  await expect(shown(page, 'Nobody has been told yet')).toBeVisible();
+  await expect(shownExactly(page, 'Nobody has been told yet')).toBeVisible();
   await page.context().setOffline(false);
-  await expect(shown(page, 'Nobody has been told yet')).toBeHidden();
+  await expect(shownExactly(page, 'Nobody has been told yet')).toBeHidden();
 });
 
 test('a reporter edits, comments and resolves, and only a manager assigns and closes', async ({
@@ -118,11 +108,11 @@ test('a reporter edits, comments and resolves, and only a manager assigns and cl
   const manager = await deviceOf(server.manager);
   await manager.goto('/app/issues');
   await choose(manager, 'Open');
-  await expect(shown(manager, 'Nothing matches')).toBeVisible();
+  await expect(shownExactly(manager, 'Nothing matches')).toBeVisible();
   await choose(manager, 'Resolved');
-  await card(manager, 'Blocked exit').click();
-  await expect(shown(manager, 'Boxes in the way')).toBeVisible();
-  await expect(shown(manager, 'Moving them <b>now</b>')).toBeVisible();
+  await cardTitled(manager, 'Blocked exit').click();
+  await expect(shownExactly(manager, 'Boxes in the way')).toBeVisible();
+  await expect(shownExactly(manager, 'Moving them <b>now</b>')).toBeVisible();
   await manager.getByRole('button', { name: 'Assignee' }).click();
   await manager.getByRole('radio', { name: 'Tess Sample' }).click();
   await button(manager, 'Close issue').click();
@@ -152,9 +142,9 @@ test('issues closed long ago load on demand', async ({ deviceOf, server, campus 
   await server.call(server.manager, 'POST', '/sync/push', { items: [write] });
   const page = await deviceOf(server.technician);
   await page.goto('/app/issues');
-  await expect(shown(page, 'No issues to show')).toBeVisible();
+  await expect(shownExactly(page, 'No issues to show')).toBeVisible();
   await button(page, 'Load older closed issues').click();
-  await expect(card(page, 'Old leak')).toBeVisible();
+  await expect(cardTitled(page, 'Old leak')).toBeVisible();
 });
 
 test('an incident in the future is refused, and the report is kept until it is put right', async ({
@@ -166,10 +156,10 @@ test('an incident in the future is refused, and the report is kept until it is p
   const { today } = campus;
   const page = await deviceOf(server.technician);
   await page.goto('/app/incidents');
-  await expect(shown(page, 'No incidents to show')).toBeVisible();
+  await expect(shownExactly(page, 'No incidents to show')).toBeVisible();
   await button(page, 'Report an incident').last().click();
   await choose(page, 'Spill');
-  await typeDate(page, 'Occurred at: date', plusDays(today, 2));
+  await pickDate(page, 'Occurred at: date', plusDays(today, 2));
   await pick(page, 'Building', 'Science Hall');
   await field(page, 'Description').fill('A flask of acid broke');
   await field(page, 'People involved').fill('One student');
@@ -177,9 +167,9 @@ test('an incident in the future is refused, and the report is kept until it is p
   await button(page, 'Save incident').click();
   await expectErrors(page, ['can’t be in the future']);
 
-  await typeDate(page, 'Occurred at: date', plusDays(today, -2));
+  await pickDate(page, 'Occurred at: date', plusDays(today, -2));
   await button(page, 'Save incident').click();
-  await expect(shown(page, 'Submitted')).toBeVisible();
+  await expect(shownExactly(page, 'Submitted')).toBeVisible();
   await expect(page.getByRole('button', { name: /Start review|Close incident/ })).toHaveCount(0);
   await expect
     .poll(() => campus.list('incidents'))
@@ -208,9 +198,9 @@ test('acceptance check 11: closing an incident takes a review note', async ({
   await campus.put('incidents', report, server.technician);
   const page = await deviceOf(server.manager);
   await page.goto('/app/incidents');
-  await card(page, 'Fire').click();
+  await cardTitled(page, 'Fire').click();
   await button(page, 'Start review').click();
-  await expect(shown(page, 'Under review')).toBeVisible();
+  await expect(shownExactly(page, 'Under review')).toBeVisible();
   await button(page, 'Close incident').click();
   await button(page, 'Save and close').click();
   await expectErrors(page, ['Write a review note before closing.']);
@@ -219,8 +209,8 @@ test('acceptance check 11: closing an incident takes a review note', async ({
   await button(page, 'Close').click();
   await answerDialog(page, 'Keep editing');
   await button(page, 'Save and close').click();
-  await expect(shown(page, 'Closed')).toBeVisible();
-  await expect(shown(page, 'Bins replaced')).toBeVisible();
+  await expect(shownExactly(page, 'Closed')).toBeVisible();
+  await expect(shownExactly(page, 'Bins replaced')).toBeVisible();
   await expect
     .poll(() => campus.list('incidents'))
     .toMatchObject([{ status: 'closed', review_note: 'Bins replaced' }]);
@@ -230,7 +220,7 @@ test('with no building yet, each form says what to do', async ({ deviceOf, serve
   const page = await deviceOf(server.technician);
   for (const record of ['issue', 'incident', 'container', 'asset']) {
     await page.goto(`/app/${record}-form`);
-    await expect(shown(page, 'Ask a manager to add a building first')).toBeVisible();
+    await expect(shownExactly(page, 'Ask a manager to add a building first')).toBeVisible();
   }
   const manager = await deviceOf(server.manager);
   await manager.goto('/app/issue-form');

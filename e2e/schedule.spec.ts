@@ -1,15 +1,16 @@
 // Seeing the plan: days, counts, projected repeats, filters, older weeks and the export.
 import { readFile } from 'node:fs/promises';
-import { button } from './support/run';
-import { addBen, card, choose, expect, pickDate, radio, test } from './support/schedule';
+import { addBen, expect, test } from './support/schedule';
+import { button, card, pick, pickDate, radio } from './support/steps';
 
 test('overdue comes first, then each day, and later weeks are projected', async ({
-  day,
   openSchedule,
+  server,
+  campus,
 }) => {
-  await day.schedule({ room: '3', dueIn: 2 });
-  await day.schedule({ room: '2', assignee_id: await addBen(day) });
-  await day.schedule({ room: '1', dueIn: -1, repeat: 'none' });
+  await campus.schedule({ room: '3', dueIn: 2 });
+  await campus.schedule({ room: '2', assignee_id: await addBen(server) });
+  await campus.schedule({ room: '1', dueIn: -1, repeat: 'none' });
   const page = await openSchedule();
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
     'Overdue',
@@ -22,7 +23,7 @@ test('overdue comes first, then each day, and later weeks are projected', async 
   await pickDate(page, 'Jump to a date', '2027-06-07');
   await expect(card(page, 'Projected')).toHaveCount(2);
   await expect(radio(page, 'Wed, Jun 9, 1 task')).toBeVisible();
-  expect(await day.stored('tasks')).toHaveLength(3);
+  expect(await campus.list('tasks')).toHaveLength(3);
 
   await page.setViewportSize({ width: 1280, height: 800 });
   await card(page, /^Ben Sample.*1 task this week/s).click();
@@ -30,13 +31,14 @@ test('overdue comes first, then each day, and later weeks are projected', async 
 });
 
 test('person, type, status, building and search each narrow the list', async ({
-  day,
   openSchedule,
+  server,
+  campus,
 }) => {
-  await day.schedule({ room: '1', dueIn: -1, repeat: 'none' });
-  await day.schedule({ room: '2', building: 'Annex', assignee_id: day.server.manager.user.id });
-  await day.schedule({ room: '3', type: 'inventory_check', title: 'Count solvents' });
-  await day.schedule({ room: '4', dueIn: 90, repeat: 'yearly', title: 'Hood survey' });
+  await campus.schedule({ room: '1', dueIn: -1, repeat: 'none' });
+  await campus.schedule({ room: '2', building: 'Annex', assignee_id: server.manager.user.id });
+  await campus.schedule({ room: '3', type: 'inventory_check', title: 'Count solvents' });
+  await campus.schedule({ room: '4', dueIn: 90, repeat: 'yearly', title: 'Hood survey' });
   const page = await openSchedule();
   const cards = card(page, /Room \d/);
   await expect(cards).toHaveCount(3);
@@ -47,7 +49,7 @@ test('person, type, status, building and search each narrow the list', async ({
   for (const [set, room] of [
     [() => page.getByRole('checkbox', { name: 'Inventory check' }).click(), /Room 3/],
     [() => page.getByRole('checkbox', { name: 'Overdue' }).click(), /Room 1/],
-    [() => choose(page, 'Building', 'Annex'), /Room 2/],
+    [() => pick(page, 'Building', 'Annex'), /Room 2/],
   ] as const) {
     await button(page, 'Filters').click();
     await set();
@@ -64,9 +66,13 @@ test('person, type, status, building and search each narrow the list', async ({
   await expect(cards).toHaveCount(3);
 });
 
-test('a technician opens coming work, and can’t change the plan', async ({ day, openSchedule }) => {
-  await day.schedule({ dueIn: 2 });
-  await day.schedule({ room: '9', assignee_id: await addBen(day) });
+test('a technician opens coming work, and can’t change the plan', async ({
+  openSchedule,
+  server,
+  campus,
+}) => {
+  await campus.schedule({ dueIn: 2 });
+  await campus.schedule({ room: '9', assignee_id: await addBen(server) });
   const page = await openSchedule('technician');
   await expect(card(page, /Room \d/)).toHaveText([/Room 204/]);
   await expect(page.getByRole('button', { name: /^(Select|New task|Export)$/ })).toHaveCount(0);
@@ -78,10 +84,10 @@ test('a technician opens coming work, and can’t change the plan', async ({ day
 });
 
 test('a week older than the device holds says so, and loads for a building', async ({
-  day,
   openSchedule,
+  campus,
 }) => {
-  await day.schedule({
+  await campus.schedule({
     type: 'other',
     repeat: 'none',
     due_date: '2026-06-03',
@@ -92,17 +98,17 @@ test('a week older than the device holds says so, and loads for a building', asy
   await pickDate(page, 'Jump to a date', '2026-06-01');
   await expect(page.getByText('Older tasks aren’t on this device')).toBeVisible();
   await button(page, 'Filters').click();
-  await choose(page, 'Building', 'Science Hall');
+  await pick(page, 'Building', 'Science Hall');
   await button(page, 'Apply').click();
   await expect(card(page, /Room 204.*Done/s)).toBeVisible();
 });
 
 test('the export downloads one building’s inspections, accents intact', async ({
-  day,
   openSchedule,
+  campus,
 }) => {
-  await day.inspect(await day.schedule({ building: 'École' }), { 0: '=1+1' });
-  await day.inspect(await day.schedule({ building: 'Annex' }));
+  await campus.inspect(await campus.schedule({ building: 'École' }), { 0: '=1+1' });
+  await campus.inspect(await campus.schedule({ building: 'Annex' }));
   const page = await openSchedule();
   await button(page, 'Export').click();
   await pickDate(page, 'To', '2026-12-01');
@@ -113,7 +119,7 @@ test('the export downloads one building’s inspections, accents intact', async 
   await expect(page.getByText('No inspection was submitted')).toBeVisible();
 
   await pickDate(page, 'To', '2027-01-31');
-  await choose(page, 'Building', 'École');
+  await pick(page, 'Building', 'École');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     button(page, 'Export CSV').click(),

@@ -1,14 +1,18 @@
 // The task form: many places at once, its errors, and edits to a repeating task.
-import { button } from './support/run';
-import { addBen, card, choose, expect, pickDate, radio, test } from './support/schedule';
+import { addBen, expect, test } from './support/schedule';
+import { button, card, pick, pickDate, radio } from './support/steps';
 
 test('every room of a building is one form, less those already scheduled', async ({
-  day,
   openSchedule,
+  campus,
 }) => {
-  const { building_id } = await day.schedule({ room: '204', dueIn: 1 });
-  for (const name of ['101', '102', '103']) await day.put('rooms', { building_id, name });
-  await day.put('templates', { name: 'Retired', archived: true, items: [{ id: 'a', text: 'A' }] });
+  const { building_id } = await campus.schedule({ room: '204', dueIn: 1 });
+  for (const name of ['101', '102', '103']) await campus.put('rooms', { building_id, name });
+  await campus.put('templates', {
+    name: 'Retired',
+    archived: true,
+    items: [{ id: 'a', text: 'A' }],
+  });
   const page = await openSchedule();
 
   await button(page, 'New task').click();
@@ -21,24 +25,24 @@ test('every room of a building is one form, less those already scheduled', async
   await button(page, 'Done (4)').click();
   await expect(page.getByText('already due in Science Hall · Room 204')).toBeVisible();
   await button(page, 'Leave it out').click();
-  await choose(page, 'Assignee', 'Tess Sample');
+  await pick(page, 'Assignee', 'Tess Sample');
   await pickDate(page, 'Due date', '2027-03-31');
   await radio(page, 'Monthly').click();
   await expect(page.getByText('Then Fri, Apr 30 · Sun, May 30')).toBeVisible();
   await button(page, 'Schedule 3 tasks').click();
 
   await expect(radio(page, 'Wed, Mar 31, 3 tasks')).toBeChecked();
-  const added = async () => (await day.stored('tasks')).filter(task => task.repeat === 'monthly');
+  const added = async () => (await campus.list('tasks')).filter(task => task.repeat === 'monthly');
   await expect.poll(added).toHaveLength(3);
   expect(new Set((await added()).flatMap(task => [task.series_id, task.room_id])).size).toBe(6);
 });
 
 test('a search finds a room, and a building can be the place itself', async ({
-  day,
   openSchedule,
+  campus,
 }) => {
-  const { building_id } = await day.schedule({ room: '204', dueIn: 30 });
-  const room = await day.put('rooms', { building_id, name: '310' });
+  const { building_id } = await campus.schedule({ room: '204', dueIn: 30 });
+  const room = await campus.put('rooms', { building_id, name: '310' });
   const page = await openSchedule();
   await button(page, 'New task').click();
   await radio(page, 'Other').click();
@@ -48,16 +52,16 @@ test('a search finds a room, and a building can be the place itself', async ({
   await page.getByRole('searchbox', { name: 'Search buildings and rooms' }).fill('SCI 31');
   await button(page, 'Select all 1').click();
   await button(page, 'Done (2)').click();
-  await choose(page, 'Assignee', 'Tess Sample');
+  await pick(page, 'Assignee', 'Tess Sample');
   await button(page, 'Schedule 2 tasks').click();
 
-  const drills = async () => (await day.stored('tasks')).filter(task => task.type === 'other');
+  const drills = async () => (await campus.list('tasks')).filter(task => task.type === 'other');
   await expect.poll(drills).toMatchObject([{ building_id, room_id: null }, { room_id: room.id }]);
 });
 
 test('an empty campus is led to a building and a template, and errors sit at their fields', async ({
-  day,
   openSchedule,
+  campus,
 }) => {
   const page = await openSchedule();
   await expect(page.getByText('Add a building first')).toBeVisible();
@@ -72,23 +76,23 @@ test('an empty campus is led to a building and a template, and errors sit at the
   ]);
   await button(page, 'Add a building').click();
   await expect(page).toHaveURL(/building-form/);
-  expect(await day.stored('tasks')).toEqual([]);
+  expect(await campus.list('tasks')).toEqual([]);
 });
 
 for (const [reach, next] of [
   ['This time only', /Room 204.*Tess Sample.*Projected/s],
   ['From now on', /Room 204.*Ben Sample.*Projected/s],
 ] as const) {
-  test(`an edit holds "${reach}"`, async ({ day, openSchedule }) => {
-    await day.schedule();
-    const ben = await addBen(day);
+  test(`an edit holds "${reach}"`, async ({ openSchedule, server, campus }) => {
+    await campus.schedule();
+    const ben = await addBen(server);
     const page = await openSchedule();
     await card(page, 'Room 204').click();
     await button(page, 'Edit').click();
-    await choose(page, 'Assignee', 'Ben Sample');
+    await pick(page, 'Assignee', 'Ben Sample');
     await radio(page, reach).click();
     await button(page, 'Save').click();
-    await expect.poll(() => day.stored('tasks')).toMatchObject([{ assignee_id: ben }]);
+    await expect.poll(() => campus.list('tasks')).toMatchObject([{ assignee_id: ben }]);
     await button(page, 'Back').click();
     await button(page, 'Next week').click();
     await expect(card(page, next)).toBeVisible();

@@ -1,15 +1,15 @@
 // Writing, reordering and archiving templates, and adding the starters.
-import { expect, test } from './support/campus-set-up';
-import { button } from './support/run';
+import { expect, test } from './support/fixtures';
+import { button } from './support/steps';
 
 const item = (page, place) => page.getByRole('textbox', { name: `Item ${place}`, exact: true });
-const storedItems = async server =>
-  (await server.list('templates'))[0]?.items.map(({ id, text }) => `${id}:${text}`);
+const storedItems = async campus =>
+  (await campus.list('templates'))[0]?.items.map(({ id, text }) => `${id}:${text}`);
 
-async function editTemplate(openAs, server, letters) {
+async function editTemplate(deviceOf, server, campus, letters) {
   const items = [...letters].map(id => ({ id, text: id.toUpperCase() }));
-  const { id } = await server.put('templates', { name: 'Eyewash', items });
-  return openAs('manager', `/template-form?id=${id}`);
+  const { id } = await campus.put('templates', { name: 'Eyewash', items });
+  return deviceOf(server.manager, { path: `/template-form?id=${id}` });
 }
 
 async function centreOf(page, place) {
@@ -34,8 +34,12 @@ async function drag(page, from, to) {
   await page.mouse.up();
 }
 
-test('Enter begins the next item, and blank rows are dropped', async ({ openAs, server }) => {
-  const page = await openAs('manager', '/templates');
+test('Enter begins the next item, and blank rows are dropped', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  const page = await deviceOf(server.manager, { path: '/templates' });
   await expect(page.getByText('No templates yet')).toBeVisible();
   await button(page, 'New template').click();
   await button(page, 'Save').click();
@@ -49,7 +53,7 @@ test('Enter begins the next item, and blank rows are dropped', async ({ openAs, 
   await button(page, 'Save').click();
   await expect(page.getByRole('button', { name: /^Fume hood/ })).toContainText('2 items');
   await expect
-    .poll(() => server.list('templates'))
+    .poll(() => campus.list('templates'))
     .toMatchObject([
       {
         items: [
@@ -61,10 +65,11 @@ test('Enter begins the next item, and blank rows are dropped', async ({ openAs, 
 });
 
 test('items keep their ids through moves by keyboard, rewording and removal', async ({
-  openAs,
+  deviceOf,
   server,
+  campus,
 }) => {
-  const page = await editTemplate(openAs, server, 'abcd');
+  const page = await editTemplate(deviceOf, server, campus, 'abcd');
   await button(page, 'Move down from place 1').focus();
   await page.keyboard.press('Enter');
   await expect(button(page, 'Move down from place 2')).toBeFocused();
@@ -73,11 +78,15 @@ test('items keep their ids through moves by keyboard, rewording and removal', as
   await item(page, 1).fill('B reworded');
   await button(page, 'Remove from place 2').click();
   await button(page, 'Save').click();
-  await expect.poll(() => storedItems(server)).toEqual(['b:B reworded', 'd:D', 'a:A']);
+  await expect.poll(() => storedItems(campus)).toEqual(['b:B reworded', 'd:D', 'a:A']);
 });
 
-test('items are reordered by drag, far down a long list too', async ({ openAs, server }) => {
-  const page = await editTemplate(openAs, server, 'abcdefghijkl');
+test('items are reordered by drag, far down a long list too', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  const page = await editTemplate(deviceOf, server, campus, 'abcdefghijkl');
   await drag(page, 1, 3);
   await expect(item(page, 3)).toHaveValue('A');
   await drag(page, 12, 10);
@@ -86,12 +95,16 @@ test('items are reordered by drag, far down a long list too', async ({ openAs, s
   await expect(item(page, 9)).toHaveValue('J');
   await button(page, 'Save').click();
   await expect
-    .poll(() => storedItems(server))
+    .poll(() => storedItems(campus))
     .toEqual([...'bcadefghjilk'].map(id => `${id}:${id.toUpperCase()}`));
 });
 
-test('a finger on the handle drags an item, and does not scroll', async ({ openAs, server }) => {
-  const page = await editTemplate(openAs, server, 'abcdefgh');
+test('a finger on the handle drags an item, and does not scroll', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  const page = await editTemplate(deviceOf, server, campus, 'abcdefgh');
   const [start, end] = [await centreOf(page, 1), await centreOf(page, 3)];
   const devTools = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
@@ -103,8 +116,8 @@ test('a finger on the handle drags an item, and does not scroll', async ({ openA
   await expect(item(page, 3)).toHaveValue('A');
 });
 
-test('leaving with unsaved items asks first', async ({ openAs, server }) => {
-  const page = await editTemplate(openAs, server, 'ab');
+test('leaving with unsaved items asks first', async ({ deviceOf, server, campus }) => {
+  const page = await editTemplate(deviceOf, server, campus, 'ab');
   await item(page, 2).fill('Half typed');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
@@ -112,10 +125,11 @@ test('leaving with unsaved items asks first', async ({ openAs, server }) => {
 });
 
 test('a starter is added with a tap, then edited, archived and restored', async ({
-  openAs,
+  deviceOf,
   server,
+  campus,
 }) => {
-  const page = await openAs('manager', '/templates');
+  const page = await deviceOf(server.manager, { path: '/templates' });
   await expect(page.getByText('not proof of compliance')).toBeVisible();
   await button(page, 'Add AED').click();
   await expect(button(page, 'Add AED')).toBeHidden();
@@ -125,12 +139,12 @@ test('a starter is added with a tap, then edited, archived and restored', async 
 
   await button(page, 'Archive AED').click();
   await button(page, 'Archive').click();
-  await expect.poll(() => server.list('templates')).toMatchObject([{ archived: true }]);
+  await expect.poll(() => campus.list('templates')).toMatchObject([{ archived: true }]);
   await page.getByRole('radio', { name: 'Archived' }).click();
   await button(page, 'Restore AED').click();
   await expect(page.getByText('Nothing is archived')).toBeVisible();
-  await expect.poll(() => server.list('templates')).toMatchObject([{ archived: false }]);
-  const items = await storedItems(server);
+  await expect.poll(() => campus.list('templates')).toMatchObject([{ archived: false }]);
+  const items = await storedItems(campus);
   expect(items).toHaveLength(6);
   expect(items[0]).toContain('The green light blinks');
 });

@@ -1,10 +1,10 @@
 // Steps of an inspection run, as a technician takes them.
 import { expect, type Locator, type Page } from '@playwright/test';
+import { button } from './steps';
+
+export { button };
 
 export type AnswerName = 'Pass' | 'Fail' | 'N/A';
-
-export const button = (scope: Page | Locator, name: string): Locator =>
-  scope.getByRole('button', { name, exact: true });
 
 /** An item of the run or of its record, by its text. */
 export const runItem = (page: Page, text: string): Locator =>
@@ -18,6 +18,14 @@ export const expectAnswer = (page: Page, text: string, name: AnswerName): Promis
 
 export const expectSummary = (page: Page): Promise<void> =>
   expect(page.getByRole('heading', { name: 'Inspection submitted' })).toBeVisible();
+
+export const expectRunIn = (page: Page, room: string): Promise<void> =>
+  expect(page.getByRole('heading', { level: 1, name: `Room ${room}` })).toBeVisible();
+
+export async function startNext(page: Page): Promise<void> {
+  await button(page, 'Start next').click();
+  await expect(button(page, 'Submit')).toBeVisible();
+}
 
 /** Passes each unanswered item of the run that is open or opening. */
 export async function passTheRest(page: Page): Promise<void> {

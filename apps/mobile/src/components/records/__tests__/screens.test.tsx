@@ -1,18 +1,11 @@
 // The record lists render and respond on a phone.
-import { RecordSet, type Change, type Session } from '@campus-safety/domain';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import * as Location from 'expo-location';
-import type { ReactElement } from 'react';
 import { AssetList } from '@/components/assets/AssetList';
 import { Inventory } from '@/components/inventory/Inventory';
 import { IssueList } from '@/components/issues/IssueList';
-import { SessionContext } from '@/hooks/useSession';
-import { tablesOver } from '@/services/sync/table';
-import { useRecordsStore } from '@/store/records.store';
-import { useTodayStore } from '@/store/today.store';
+import { newCampus, renderApp, TODAY } from '../../../../test/render-app';
 
-jest.mock('expo-router', () => ({ useIsFocused: () => true, useLocalSearchParams: () => ({}) }));
-jest.mock('@/services/workspace.service', () => ({}));
 jest.mock('expo-location', () => ({
   Accuracy: {},
   PermissionStatus: { DENIED: 'denied' },
@@ -21,29 +14,19 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
-const stock = { status: 'active', amount: 1, unit: 'L', cas: null, hazard_classes: [] };
-const CAMPUS = {
-  containers: [
-    { ...stock, id: 'a', chemical_name: 'Acetone', expiry_date: '2030-01-11' },
-    { ...stock, id: 'b', chemical_name: 'Ethanol', expiry_date: null },
-  ],
-  issues: [{ id: 'c', title: 'Blocked exit', severity: 'high', status: 'open' }],
-};
-
-function show(list: ReactElement) {
-  const records = new RecordSet();
-  for (const [resource, rows] of Object.entries(CAMPUS)) {
-    for (const record of rows) records.put({ resource, record } as unknown as Change);
-  }
-  useRecordsStore.setState({ tables: tablesOver(records), isLoading: false });
-  useTodayStore.setState({ today: '2030-01-01' });
-  render(
-    <SessionContext value={{ user: { role: 'technician' } } as Session}>{list}</SessionContext>
-  );
+function show(list) {
+  const campus = newCampus();
+  const building_id = campus.add('buildings', { name: 'Science Hall', code: 'SCI' }).id;
+  const room_id = campus.add('rooms', { building_id, name: '204' }).id;
+  const stock = { amount: 1, unit: 'L', room_id, received_date: TODAY };
+  campus.add('containers', { ...stock, chemical_name: 'Acetone', expiry_date: '2027-01-16' });
+  campus.add('containers', { ...stock, chemical_name: 'Ethanol' });
+  campus.add('issues', { title: 'Blocked exit', severity: 'high', building_id });
+  renderApp({ index: list }, campus, campus.ana);
 }
 
 test('the inventory filters by expiry', async () => {
-  show(<Inventory />);
+  show(Inventory);
   expect(await screen.findByText('Ethanol')).toBeTruthy();
   fireEvent.press(screen.getByRole('radio', { name: 'Near expiry' }));
   expect(await screen.findByText('Acetone')).toBeTruthy();
@@ -51,7 +34,7 @@ test('the inventory filters by expiry', async () => {
 });
 
 test('the issues filter by status', async () => {
-  show(<IssueList />);
+  show(IssueList);
   expect(await screen.findByText('Blocked exit')).toBeTruthy();
   fireEvent.press(screen.getByRole('radio', { name: 'Resolved' }));
   expect(await screen.findByText('Nothing matches')).toBeTruthy();
@@ -59,7 +42,7 @@ test('the issues filter by status', async () => {
 
 test('Nearest stays when no position is found, and goes when permission is refused', async () => {
   jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error('No fix'));
-  show(<AssetList />);
+  show(AssetList);
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Nearest' }));
   expect(await screen.findByText(/couldn’t be found/)).toBeTruthy();
 

@@ -1,40 +1,14 @@
 // The Schedule and the task form as a phone draws them, over a campus in memory.
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppProviders } from '@/components/shell/AppProviders';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { NewTaskForm } from '@/components/task-form/NewTaskForm';
-import { SessionContext } from '@/hooks/useSession';
-import { campusOn } from '@/lib/schedule/__tests__/campus';
-import { useRecordsStore } from '@/store/records.store';
-import { useTodayStore } from '@/store/today.store';
+import { newCampus, press, renderApp, TODAY } from '../../../../test/render-app';
 import { ScheduleScreen } from '../ScheduleScreen';
 
-const TODAY = '2027-01-06';
-const mockSave = jest.fn();
-jest.mock('@/services/workspace.service', () => ({
-  workspace: () => ({ engine: { save: mockSave } }),
-}));
-
-function show(campus) {
-  const publish = () => useRecordsStore.setState({ tables: campus.tables(), isLoading: false });
-  mockSave.mockImplementation(async edits => {
-    campus.save(edits);
-    publish();
-  });
-  publish();
-  useTodayStore.setState({ today: TODAY });
-  const session = { user: campus.manager, institution: { time_zone: 'UTC' } };
-  const wrapper = ({ children }) => (
-    <AppProviders>
-      <SessionContext value={session}>{children}</SessionContext>
-    </AppProviders>
-  );
-  renderRouter({ index: ScheduleScreen, 'task-form': NewTaskForm }, { wrapper });
-}
-
-const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const show = campus =>
+  renderApp({ index: ScheduleScreen, 'task-form': NewTaskForm }, campus, campus.manager);
 
 test('a projected repeat is skipped with a reason', async () => {
-  const campus = campusOn(TODAY);
+  const campus = newCampus();
   campus.task(TODAY);
   show(campus);
   await press('button', 'Next week');
@@ -47,7 +21,7 @@ test('a projected repeat is skipped with a reason', async () => {
 });
 
 test('the form schedules a task, which the Schedule then lists', async () => {
-  const campus = campusOn(TODAY);
+  const campus = newCampus();
   show(campus);
   await press('button', 'New task');
   await press('radio', 'Other');

@@ -13,10 +13,11 @@ export function campusOn(today) {
     return record;
   };
   const [actor, ana, ben] = [person('Max', 'manager'), person('Ana'), person('Ben')];
-  const context = { actor, now: `${today}T12:00:00.000Z`, timeZone: 'UTC' };
-  const save = edits => {
+  const clock = { now: `${today}T12:00:00.000Z`, timeZone: 'UTC' };
+  const save = (edits, by = actor) => {
     for (const { resource: entity, id: record_id, fields: payload } of edits) {
       const write = { id: randomUUID(), entity, op: 'upsert', record_id, payload };
+      const context = { ...clock, actor: by };
       decideNow(write, context, records.answer).changes.forEach(change => records.put(change));
     }
   };
