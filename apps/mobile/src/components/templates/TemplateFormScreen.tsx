@@ -2,7 +2,7 @@
 import type { Template } from '@campus-safety/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { TextField } from '@/components/form/TextField';
 import { WithRecord } from '@/components/records/WithRecord';
@@ -10,6 +10,7 @@ import { LastUpdated } from '@/components/sync/LastUpdated';
 import { RejectionNotice } from '@/components/sync/RejectionNotice';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { LoadingBlocks } from '@/components/ui/LoadingBlocks';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -17,9 +18,10 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { saveRecord, useNewId, useSubmit } from '@/hooks/useSave';
 import { changedFields } from '@/lib/changed-fields';
 import { showToast } from '@/store/feedback.store';
-import { ItemList } from './ItemList';
 import { newItem, templateDraft } from './template-draft';
 
+// Its gesture and animation libraries would add a third to the web app's first script.
+const ItemList = lazy(async () => ({ default: (await import('./ItemList')).ItemList }));
 const resolver = zodResolver(templateDraft);
 
 export function TemplateFormScreen(): ReactElement {
@@ -84,13 +86,15 @@ function TemplateForm({ template }: { template?: Template }): ReactElement {
       scroll={false}
       footer={footer}
     >
-      <ItemList
-        items={items.value}
-        errors={itemErrors}
-        onChange={items.onChange}
-        header={header}
-        footer={template && <LastUpdated record={template} />}
-      />
+      <Suspense fallback={<LoadingBlocks />}>
+        <ItemList
+          items={items.value}
+          errors={itemErrors}
+          onChange={items.onChange}
+          header={header}
+          footer={template && <LastUpdated record={template} />}
+        />
+      </Suspense>
     </DetailScreen>
   );
 }
