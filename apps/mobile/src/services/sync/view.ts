@@ -5,8 +5,11 @@ import {
   recordKey,
   RecordSet,
   Refusal,
+  type Actor,
   type Change,
   type Decision,
+  type Query,
+  type StoredRecord,
   type Write,
 } from '@campus-safety/domain';
 import equal from 'fast-deep-equal';
@@ -21,6 +24,17 @@ interface Played {
   changes: Change[];
 }
 
+interface Read {
+  query: Query;
+  answer: StoredRecord[];
+}
+
+interface Decided {
+  actor: Actor;
+  reads: Read[];
+  decision: Decision;
+}
+
 const playsAlike = (a: OutboxItem, b: OutboxItem | undefined): boolean =>
   a.payload === b?.payload && a.rejection === b.rejection;
 
@@ -30,6 +44,8 @@ export class View {
   /** For each record that unsent work touches, its rejected item or else a pending one. */
   unsent: ReadonlyMap<string, OutboxItem> = new Map();
   private played: Played[] = [];
+  /** By payload, which no two writes share. */
+  private readonly decided = new WeakMap<object, Decided>();
   private readonly cache: Cache;
   private readonly timeZone: string;
 
@@ -40,9 +56,21 @@ export class View {
     this.tables = tablesOver(this.records);
   }
 
+  /** The rules are pure, so a write is decided again only if a record that they read has changed. */
   decide(write: Write & { at: string }, records: RecordSet): Decision {
-    const context = { actor: this.cache.actor, now: write.at, timeZone: this.timeZone };
-    return decideNow(write, context, records.answer);
+    const { actor } = this.cache;
+    const known = this.decided.get(write.payload);
+    const isUnchanged = ({ query, answer }: Read): boolean => equal(records.answer(query), answer);
+    if (known?.actor === actor && known.reads.every(isUnchanged)) return known.decision;
+
+    const reads: Read[] = [];
+    const decision = decideNow(write, { actor, now: write.at, timeZone: this.timeZone }, query => {
+      const answer = records.answer(query);
+      reads.push({ query, answer });
+      return answer;
+    });
+    this.decided.set(write.payload, { actor, reads, decision });
+    return decision;
   }
 
   refresh(items: readonly OutboxItem[]): void {
