@@ -1,7 +1,7 @@
 // What Home shows beside the route: quick actions, two counts, and the user's open issues.
 import { expiryFlagOn, isOpenIssue, NEAR_EXPIRY_DAYS } from '@campus-safety/domain';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IssueCard } from '@/components/issues/IssueCard';
 import { Button } from '@/components/ui/Button';
@@ -67,6 +67,8 @@ function OwnIssues(): ReactElement {
   const table = useTableInView('issues');
   const userId = useCurrentUser().id;
   const [shown, setShown] = useState(ISSUES_AT_A_TIME);
+  // The cards come last on Home, which shows without waiting for them.
+  const drawn = useDeferredValue(shown, 0);
   const issues = useMemo(() => {
     const own = table
       .all()
@@ -80,7 +82,7 @@ function OwnIssues(): ReactElement {
         count={issues.length}
         action={{ label: 'All issues', onPress: () => router.push('/issues') }}
       />
-      {issues.slice(0, shown).map(issue => (
+      {issues.slice(0, drawn).map(issue => (
         <IssueCard key={issue.id} issue={issue} />
       ))}
       {issues.length > shown && (

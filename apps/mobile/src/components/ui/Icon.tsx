@@ -1,6 +1,6 @@
 // An Ionicons glyph. It is decoration: the control around it carries the name.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { colors } from '@/theme/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,6 +11,10 @@ interface Props {
   color?: string;
 }
 
-export function Icon({ name, size = 20, color = colors.textSecondary }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = colors.textSecondary,
+}: Props): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={color} />;
-}
+});

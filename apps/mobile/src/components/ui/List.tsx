@@ -1,6 +1,6 @@
 // A long list with the screen's gutters, pull to refresh and an empty state.
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useDeferredValue, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { PullToRefresh } from './PullToRefresh';
@@ -14,14 +14,19 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
 
 // FlashList would otherwise hold its place, and a record added at the top would land out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
+/** How far beyond the screen rows are drawn. FlashList would draw twice as far in a browser. */
+const DRAW_DISTANCE = 250;
 
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
 
 export function List<Item>({ onRefresh, header, empty, ...rest }: Props<Item>): ReactElement {
+  // The rows in sight show first.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <FlashList
+      drawDistance={drawDistance}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

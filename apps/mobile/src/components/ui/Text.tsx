@@ -1,7 +1,6 @@
 // Text in one of the theme's type styles.
 import type { ReactElement, ReactNode } from 'react';
-import type { TextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { colors, tones, typography, type Tone } from '@/theme/tokens';
 
 interface Props extends TextProps {
@@ -25,16 +24,22 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   return (
-    <PaperText
+    <NativeText
       role={heading && 'heading'}
       aria-level={heading}
       {...rest}
       style={[
-        typography[variant],
+        variants[variant],
         { color: tone ? tones[tone].text : colors[color] },
-        centered && { textAlign: 'center' },
+        centered ? styles.centered : styles.left,
         style,
       ]}
     />
   );
 }
+
+const variants = StyleSheet.create(typography);
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  centered: { textAlign: 'center' },
+});
