@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { usePreloadedTabs } from '@/hooks/usePreloadedTabs';
 import { surfaces } from '@/theme/surfaces';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
@@ -17,6 +18,7 @@ const TABS: { route: string; label: string; icon: IconName; activeIcon: IconName
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  usePreloadedTabs(navigation, TABS);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={[surfaces.column, styles.tabs]}>
