@@ -6,6 +6,7 @@ import {
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
+  type QueryResult,
 } from 'kysely';
 import type { Sql, Tables } from './tables';
 
@@ -25,16 +26,33 @@ class Slot {
 
 export type Statement<Values, Row> = (sql: Sql, values: Values) => Promise<Row[]>;
 
-/** `build` runs once, with slots in place of the values, so it must not branch on them. */
-export function statement<Values extends object, Row>(
-  build: (sql: Sql, values: Values) => Compilable<Row>
-): Statement<Values, Row> {
+/** It runs once, with slots in place of the values, so it must not branch on them. */
+type Build<Values, Row> = (sql: Sql, values: Values) => Compilable<Row>;
+
+function prepare<Values extends object, Row>(
+  build: Build<Values, Row>
+): (sql: Sql, values: Values) => Promise<QueryResult<Row>> {
   const slots = new Proxy({} as Values, { get: (_, name) => new Slot(name) });
   const compiled = build(builder, slots).compile();
-  return async (sql, values) => {
+  return (sql, values) => {
     const parameters = compiled.parameters.map(parameter =>
       parameter instanceof Slot ? values[parameter.name as keyof Values] : parameter
     );
-    return (await sql.executeQuery<Row>({ ...compiled, parameters })).rows;
+    return sql.executeQuery<Row>({ ...compiled, parameters });
   };
+}
+
+export function statement<Values extends object, Row>(
+  build: Build<Values, Row>
+): Statement<Values, Row> {
+  const run = prepare(build);
+  return async (sql, values) => (await run(sql, values)).rows;
+}
+
+/** Answers whether a row was written. For `returning`, SQLite would make a table each time. */
+export function writingStatement<Values extends object>(
+  build: Build<Values, unknown>
+): (sql: Sql, values: Values) => Promise<boolean> {
+  const run = prepare(build);
+  return async (sql, values) => Boolean((await run(sql, values)).numAffectedRows);
 }

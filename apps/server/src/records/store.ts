@@ -14,7 +14,7 @@ import {
   viewFor,
 } from '@campus-safety/domain';
 import type { Journal } from '../database/journal';
-import { statement } from '../database/statement';
+import { writingStatement } from '../database/statement';
 import type { RecordRow } from '../database/tables';
 import { recordPhotoUse } from '../photos/uses';
 
@@ -37,7 +37,7 @@ const CHANGING_COLUMNS = [
 
 const COLUMNS = ['id', 'resource', 'institution_id', ...CHANGING_COLUMNS] as const;
 
-const upsertRow = statement((sql, row: RecordRow) =>
+const upsertRow = writingStatement((sql, row: RecordRow) =>
   sql
     .insertInto('records')
     .values(
@@ -51,7 +51,6 @@ const upsertRow = statement((sql, row: RecordRow) =>
         )
         .whereRef('records.institution_id', '=', 'excluded.institution_id')
     )
-    .returning('id')
 );
 
 function activityOf(change: Change): string | null {
@@ -92,7 +91,7 @@ export async function storeChanges(
   for (const { resource, record } of changes) {
     const change = changeOf(resource, { ...record, updated_at: journal.stamp(now) });
     const written = await upsertRow(journal.sql, rowOf(journal.institutionId, change));
-    if (written.length === 0) throw new Error(`Another institution has ${resource}/${record.id}`);
+    if (!written) throw new Error(`Another institution has ${resource}/${record.id}`);
     for (const photo_id of photoIdsIn(record)) {
       await recordPhotoUse(journal.sql, { photo_id, resource, record_id: record.id });
     }

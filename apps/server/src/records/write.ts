@@ -76,7 +76,7 @@ async function decide(
   let step = steps.next();
   while (!step.done) step = steps.next(await answer(step.value));
   for (const { resource, record } of step.value.changes) refuseIfForeign(resource, record.id);
-  return { ...step.value, before };
+  return { before, ...step.value };
 }
 
 /** Every refusal comes before the first row is written, so a refused write has nothing to undo. */

@@ -56,7 +56,7 @@ function addRoutesOf(api: Api, context: Context, resource: Resource): void {
     sent: Pick<IncomingWrite, 'op' | 'record_id' | 'payload'>
   ): Promise<StoredRecord | undefined> {
     const { applied, refusal } = await writeRecords(context, request.caller, [
-      { ...sent, entity: resource, id: idempotencyKeyOf(request) },
+      { entity: resource, id: idempotencyKeyOf(request), ...sent },
     ]);
     if (refusal) throw refusal;
     return applied

@@ -32,12 +32,13 @@ function* readTaskFields(ledger: Ledger, sent: Edits, task?: Task): Steps<TaskFi
 }
 
 export function* newTask(ledger: Ledger): Steps<Task> {
+  // A literal that opens with a spread and then grows takes Node 20 many times as long.
   return {
+    series_id: ledger.write.record_id,
     ...ledger.stamp(),
     ...(yield* readTaskFields(ledger, ledger.write.payload)),
     ...UNTOUCHED,
     created_by: ledger.actor.id,
-    series_id: ledger.write.record_id,
     sequence: 0,
     past_assignee_ids: [],
     skips: [],
