@@ -1,5 +1,5 @@
 // Passwords and tokens. The database holds only their hashes.
-import { createHash, randomBytes } from 'node:crypto';
+import { hash as hashOnce, randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
@@ -8,7 +8,7 @@ export function newToken(): string {
 }
 
 export function digest(content: string | Buffer): string {
-  return createHash('sha256').update(content).digest('base64url');
+  return hashOnce('sha256', content, 'base64url');
 }
 
 // Keyboards differ in how they compose accents, and the same password must work on each.

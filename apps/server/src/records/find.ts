@@ -2,6 +2,7 @@
 import {
   isTombstone,
   LOOKUP_KEYS,
+  type LookupKey,
   type Query,
   type Records,
   type Resource,
@@ -23,6 +24,12 @@ interface Lookup {
 /** For queries that have a narrower index. SQLite would otherwise walk the whole institution. */
 export const inInstitutionUnindexed = (institutionId: string): Expression<SqlBool> =>
   raw`records.institution_id || '' = ${institutionId}`;
+
+export type Filters = Partial<Record<LookupKey | 'status', string>>;
+
+/** An unfinished task is found through its series' index, which saves every task write an index. */
+export const indexed = (filters: Filters): Filters =>
+  filters.open_series_id ? { series_id: filters.open_series_id, ...filters } : filters;
 
 export const selectById = statement((sql, { resource, id }: { resource: Resource; id: string }) =>
   sql
@@ -49,9 +56,11 @@ const selectByLookup = new Map(
       sql
         .selectFrom('records')
         .select('body')
-        .where(key, '=', value)
+        .where(row => row.and(indexed({ [key]: value })))
         .where('resource', '=', resource)
         .where(inInstitutionUnindexed(institutionId))
+        // A series' unfinished task is among the last that changed.
+        .$if(key === 'open_series_id', query => query.orderBy('updated_at', 'desc'))
         .limit(limit)
     ),
   ])

@@ -1,17 +1,15 @@
 // Pages of records in the order in which they changed.
-import { laterOf, LOOKUP_KEYS, type LookupKey, type Resource } from '@campus-safety/domain';
+import { laterOf, LOOKUP_KEYS, type Resource } from '@campus-safety/domain';
 import type { Caller } from '../accounts/sessions';
 import { statement } from '../database/statement';
 import type { Sql } from '../database/tables';
-import { inInstitutionUnindexed } from './find';
+import { type Filters, indexed, inInstitutionUnindexed } from './find';
 import { isVisibleTo, selectShown, type ShownRow, type Viewer, viewerOf } from './visible';
 
 export interface Span {
   since: string;
   limit: number;
 }
-
-export type Filters = Partial<Record<LookupKey | 'status', string>>;
 
 export interface Page {
   rows: ShownRow[];
@@ -73,7 +71,7 @@ export function pullResource(
   return readPage(caller, span, values => {
     if (Object.keys(filters).length === 0) return selectResource(sql, { ...values, resource });
     return selectSpan(sql, values)
-      .where(row => row.and({ ...filters, resource }))
+      .where(row => row.and({ ...indexed(filters), resource }))
       .where(row =>
         LOOKUP_KEYS.some(key => key in filters)
           ? inInstitutionUnindexed(values.institutionId)

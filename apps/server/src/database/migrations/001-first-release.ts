@@ -2,13 +2,12 @@
 import { type Migration, sql } from 'kysely';
 import type { EngineKind } from '../engine';
 
-const LOOKUP_COLUMNS = [
+const INDEXED_COLUMNS = [
   'building_id',
   'room_id',
   'template_id',
   'task_id',
   'series_id',
-  'open_series_id',
   'inspection_id',
   'issue_id',
   'container_id',
@@ -39,7 +38,8 @@ function commandsFor(kind: EngineKind): string[] {
       for_managers integer not null,
       activity ${key},
       has_companions integer not null,
-      ${LOOKUP_COLUMNS.map(column => `${column} ${key},`).join('\n')}
+      ${INDEXED_COLUMNS.map(column => `${column} ${key},`).join('\n')}
+      open_series_id ${key},
       others_body text,
       body text not null,
       primary key (id, resource)
@@ -47,7 +47,7 @@ function commandsFor(kind: EngineKind): string[] {
     'create unique index records_by_stamp on records (institution_id, updated_at)',
     'create index records_by_resource on records (institution_id, resource, updated_at, status)',
     'create index records_by_activity on records (institution_id, activity, updated_at, resource)',
-    ...LOOKUP_COLUMNS.map(
+    ...INDEXED_COLUMNS.map(
       column =>
         `create index records_by_${column} on records (${column}, resource, updated_at) where ${column} is not null`
     ),
