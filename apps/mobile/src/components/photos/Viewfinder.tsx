@@ -1,14 +1,12 @@
 // The camera, with its shutter, a light for dark rooms and a way to the library.
-import type { CameraView as NativeCamera } from 'expo-camera';
-import { lazy, Suspense, useRef, useState, type ReactElement } from 'react';
+import { CameraView } from 'expo-camera';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { showToast } from '@/store/feedback.store';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { DarkStage } from './DarkStage';
-
-const CameraView = lazy(async () => ({ default: (await import('expo-camera')).CameraView }));
 
 interface Props {
   onTaken: (uri: string) => void;
@@ -17,7 +15,7 @@ interface Props {
 }
 
 export function Viewfinder({ onTaken, onLibrary, onClose }: Props): ReactElement {
-  const camera = useRef<NativeCamera>(null);
+  const camera = useRef<CameraView>(null);
   const [isReady, setReady] = useState(false);
   const [isLit, setLit] = useState(false);
 
@@ -50,16 +48,14 @@ export function Viewfinder({ onTaken, onLibrary, onClose }: Props): ReactElement
   );
   return (
     <DarkStage title="Camera" onClose={onClose} controls={controls}>
-      <Suspense>
-        <CameraView
-          ref={camera}
-          facing="back"
-          enableTorch={isLit}
-          onCameraReady={() => setReady(true)}
-          onMountError={onLibrary}
-          style={styles.camera}
-        />
-      </Suspense>
+      <CameraView
+        ref={camera}
+        facing="back"
+        enableTorch={isLit}
+        onCameraReady={() => setReady(true)}
+        onMountError={onLibrary}
+        style={styles.camera}
+      />
     </DarkStage>
   );
 }

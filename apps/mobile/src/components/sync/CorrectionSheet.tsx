@@ -62,7 +62,7 @@ interface Props {
   onClose: () => void;
 }
 
-export default function CorrectionSheet({ item, onClose }: Props): ReactElement {
+export function CorrectionSheet({ item, onClose }: Props): ReactElement {
   const fields = correctableFields(item);
   const form = useForm<Values>({ defaultValues: startingValues(item, fields) });
   const [submit, isSubmitting] = useSubmit(form, async corrections => {

@@ -1,5 +1,5 @@
 // What can be done with a rejected item: correct it, send it again, or let it go.
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { currentTables } from '@/hooks/useRecords';
 import { useAction } from '@/hooks/useSave';
@@ -7,10 +7,9 @@ import { discardItem, itemsLostWith, retryItem } from '@/hooks/useSync';
 import { countOf } from '@/lib/format';
 import { withoutPhoto, type OutboxItem } from '@/services/sync/outbox-item';
 import { confirm } from '@/store/feedback.store';
+import { CorrectionSheet } from './CorrectionSheet';
 import { correctableFields } from './corrections';
 import { describeItem } from './outbox-words';
-
-const CorrectionSheet = lazy(() => import('./CorrectionSheet'));
 
 const MOST_NAMED = 6;
 
@@ -50,11 +49,7 @@ export function RejectionActions({ item }: { item: OutboxItem }): ReactElement {
         <Button label="Correct" compact variant="secondary" onPress={() => setIsCorrecting(true)} />
       )}
       <Button label="Discard" compact variant="secondary" onPress={() => discard(item)} />
-      {isCorrecting && (
-        <Suspense>
-          <CorrectionSheet item={item} onClose={() => setIsCorrecting(false)} />
-        </Suspense>
-      )}
+      {isCorrecting && <CorrectionSheet item={item} onClose={() => setIsCorrecting(false)} />}
     </>
   );
 }

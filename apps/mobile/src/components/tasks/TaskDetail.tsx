@@ -7,12 +7,12 @@ import {
   type Task,
 } from '@campus-safety/domain';
 import { router } from 'expo-router';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { PlanActions } from '@/components/schedule/PlanActions';
 import { LastUpdated } from '@/components/sync/LastUpdated';
 import { RejectionNotice } from '@/components/sync/RejectionNotice';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { LoadingBlocks } from '@/components/ui/LoadingBlocks';
 import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -22,17 +22,12 @@ import { syncNow } from '@/hooks/useSync';
 import { useTableInView } from '@/hooks/useTableInView';
 import { isDraftOf } from '@/lib/day-route';
 import { newestFirst } from '@/lib/natural-order';
-import { sizes } from '@/theme/tokens';
 import { NextStop } from './NextStop';
 import { SeriesHistory } from './SeriesHistory';
 import { TaskActions } from './TaskActions';
 import { Standing } from './TaskCard';
 import { TaskFacts } from './TaskFacts';
 import { AttemptNotice, ColleagueRunNotice, FinishedNotice } from './TaskNotices';
-
-const PlanActions = lazy(async () => ({
-  default: (await import('@/components/schedule/PlanActions')).PlanActions,
-}));
 
 export function TaskDetail({ task }: { task: Task }): ReactElement {
   const user = useCurrentUser();
@@ -84,9 +79,7 @@ export function TaskDetail({ task }: { task: Task }): ReactElement {
       {canPlan && (
         <>
           <SectionHeader title="Change the plan" />
-          <Suspense fallback={<LoadingBlocks count={1} height={sizes.touch} />}>
-            <PlanActions tasks={[task]} />
-          </Suspense>
+          <PlanActions tasks={[task]} />
         </>
       )}
       <SeriesHistory task={task} />
