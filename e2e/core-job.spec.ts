@@ -80,6 +80,8 @@ test('acceptance check 2: a weekly inspection appears on the technician’s Home
   await manager.getByRole('radio', { name: 'Weekly' }).click();
   await button(manager, 'Schedule 1 task').click();
 
+  await expect(manager).toHaveURL(/schedule$/);
+  await expect(card(manager, 'Eyewash check')).toContainText('Tess Sample');
   await expect(card(technician, 'Eyewash check')).toContainText('Room 204');
 });
 

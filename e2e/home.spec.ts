@@ -157,17 +157,3 @@ test('Next stop never leads to a repeat, and Back never reopens a run', async ({
   await expect(card(page, 'Room 1')).toContainText('Overdue');
   await expect(button(page, 'Start next')).toHaveCount(0);
 });
-
-test('work that is coming up can be started early from Schedule', async ({
-  deviceOf,
-  server,
-  campus,
-}) => {
-  await campus.schedule({ dueIn: 1 });
-  const page = await deviceOf(server.technician);
-  await button(page, 'Coming up').click();
-  await card(page, 'Eyewash check').first().click();
-  await button(page, 'Start inspection').click();
-  await doInspection(page);
-  await expect(shown(page, `Next due ${campus.words(8)}`)).toBeVisible();
-});

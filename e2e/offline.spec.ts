@@ -4,38 +4,32 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { isUnfinished, photoIdsIn, plusDays } from '@campus-safety/domain';
 import { WEB_BUILD } from '@campus-safety/server';
-import sharp from 'sharp';
 import { EYEWASH_ITEMS } from './support/campus';
 import { expect, homeTab, signIn, test } from './support/fixtures';
-import { answer, button, doInspection, expectAnswer, runItem } from './support/run';
+import { addPhotos, SAMPLE_WIDTH } from './support/photos';
+import { answer, doInspection, expectAnswer, runItem } from './support/run';
+import { button, shown } from './support/steps';
 
 const [PATH] = EYEWASH_ITEMS;
 const KEEPS_APP = { serviceWorkers: 'allow' } as const;
 
-const visible = (page, text) => page.getByText(text).filter({ visible: true });
 const syncPill = (page, label) => button(page, `Sync: ${label}`);
 
 async function goOffline(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
-  await expect(visible(page, 'Offline. Your work is saved')).toBeVisible();
+  await expect(shown(page, 'Offline. Your work is saved')).toBeVisible();
 }
 
 async function attachPhoto(page, item) {
-  const pixels = { width: 320, height: 240, channels: 3, background: 'teal' } as const;
-  const buffer = await sharp({ create: pixels }).jpeg().toBuffer();
-  const chooser = page.waitForEvent('filechooser');
-  await runItem(page, item)
-    .getByRole('button', { name: /^Add photo/ })
-    .click();
-  await (await chooser).setFiles({ name: 'finding.jpg', mimeType: 'image/jpeg', buffer });
+  await addPhotos(button(runItem(page, item), 'Add photo'), 1);
   await expectPhotos(runItem(page, item), 1);
 }
 
 const expectPhotos = (scope, count) =>
   expect
     .poll(() => scope.locator('img').evaluateAll(all => all.map(image => image.naturalWidth)))
-    .toEqual(Array(count).fill(320));
+    .toEqual(Array(count).fill(SAMPLE_WIDTH));
 
 async function fileIssue(page, title, room) {
   await page.goto(`/app/issue-form?building_id=${room.building_id}&room_id=${room.id}`);
@@ -96,7 +90,7 @@ test('35 inspections done offline, with the page closed midway, all arrive once'
   await button(second, 'Next week').click();
   await expect(second.getByRole('radio', { name: /Tess Sample · 35/ })).toBeVisible();
   await second.goto('/app/overview');
-  await expect(visible(second, /^35 submitted/)).toBeVisible();
+  await expect(shown(second, /^35 submitted/)).toBeVisible();
   const photographed = inspections.filter(run => photoIdsIn(run).length > 0);
   expect(photographed).toHaveLength(5);
   for (const { id } of photographed) {
@@ -119,12 +113,12 @@ test('a rejected issue shows the reason, and goes once another room is chosen', 
   await page.context().setOffline(false);
 
   await syncPill(page, '1 to fix').click();
-  await expect(visible(page, 'This room was deleted')).toBeVisible();
+  await expect(shown(page, 'This room was deleted')).toBeVisible();
   await button(page, 'Correct').click();
   await page.getByRole('button', { name: /^Room/ }).click();
   await page.getByRole('radio', { name: /^Room 204/ }).click();
   await button(page, 'Send again').click();
-  await expect(visible(page, 'All your work is on the server')).toBeVisible();
+  await expect(shown(page, 'All your work is on the server')).toBeVisible();
   expect(await campus.list('issues')).toMatchObject([
     { title: 'Cracked sash', room_id: rooms[0].id },
   ]);
@@ -145,7 +139,7 @@ test('a rejected record offers Retry and Discard, and Discard names what is lost
   server.setFault(undefined);
 
   await page.getByRole('button', { name: /Keep this.*Not accepted/ }).click();
-  await expect(visible(page, 'The server refused this change.')).toBeVisible();
+  await expect(shown(page, 'The server refused this change.')).toBeVisible();
   await button(page, 'Retry').click();
   await expect.poll(() => campus.list('issues')).toMatchObject([{ title: 'Keep this' }]);
 
@@ -153,7 +147,7 @@ test('a rejected record offers Retry and Discard, and Discard names what is lost
   await button(page, 'Discard').click();
   await expect(page.getByRole('dialog')).toContainText('New issue: Drop this');
   await button(page.getByRole('dialog'), 'Discard').click();
-  await expect(visible(page, 'All your work is on the server')).toBeVisible();
+  await expect(shown(page, 'All your work is on the server')).toBeVisible();
   expect(await campus.list('issues')).toHaveLength(1);
 });
 
@@ -174,7 +168,7 @@ test('after a 401 the next user sees none of the unsent work, which goes when it
   await signIn(page, server.manager.user.email);
   await expect(syncPill(page, 'Synced')).toBeVisible();
   await page.goto('/app/issues');
-  await expect(visible(page, 'No issues to show')).toBeVisible();
+  await expect(shown(page, 'No issues to show')).toBeVisible();
   await page.goto('/app/profile');
   await button(page, 'Sign out').click();
   expect(await campus.list('issues')).toEqual([]);
@@ -199,7 +193,7 @@ test('a second tab takes over with the first tab’s unsent work, and can hand i
 
   await button(first, 'Use it here').click();
   await expect(syncPill(first, '2 to send')).toBeVisible();
-  await expect(visible(second, 'Open in another tab')).toBeVisible();
+  await expect(shown(second, 'Open in another tab')).toBeVisible();
   await first.context().setOffline(false);
   await expect.poll(() => campus.list('issues')).toHaveLength(2);
 });
@@ -261,7 +255,7 @@ withOwnBuild('the app picks up a new release', async ({ server, serverOptions, d
   rewrite('service-worker.js', /(index\.html",revision:")/, '$1next');
 
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect(visible(page, 'A new version is ready')).toBeVisible();
+  await expect(shown(page, 'A new version is ready')).toBeVisible();
   await page.reload();
   await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
   await expect(homeTab(page)).toBeVisible();

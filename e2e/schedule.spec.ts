@@ -1,7 +1,8 @@
 // Seeing the plan: days, counts, projected repeats, filters, older weeks and the export.
 import { readFile } from 'node:fs/promises';
+import { doInspection } from './support/run';
 import { addBen, expect, test } from './support/schedule';
-import { button, card, pick, pickDate, radio } from './support/steps';
+import { button, card, pick, pickDate, radio, shown } from './support/steps';
 
 test('overdue comes first, then each day, and later weeks are projected', async ({
   openSchedule,
@@ -130,4 +131,18 @@ test('the export downloads one building’s inspections, accents intact', async 
   expect(csv.match(/École/g)).toHaveLength(3);
   expect(csv).toContain("'=1+1");
   expect(csv).not.toContain('Annex');
+});
+
+test('work that is coming up can be started early from Schedule', async ({
+  openSchedule,
+  campus,
+}) => {
+  await campus.schedule({ dueIn: 1 });
+  const page = await openSchedule('technician');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await button(page, 'Coming up').click();
+  await card(page, 'Eyewash check').first().click();
+  await button(page, 'Start inspection').click();
+  await doInspection(page);
+  await expect(shown(page, `Next due ${campus.words(8)}`)).toBeVisible();
 });

@@ -71,8 +71,8 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({ ...defaults, ...options });
       context.setDefaultTimeout(30_000);
       context.on('weberror', error => crashes.push(error.error()));
-      await prepare?.(context);
       pages.push(await context.newPage());
+      await prepare?.(context);
       return pages.at(-1)!;
     });
     await Promise.all(pages.map(page => page.context().close()));

@@ -27,6 +27,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A tab in the background stays out of the keyboard's way. */
+      #root [aria-hidden='true']:has([role='main']) {
+        visibility: hidden;
+      }
       /* Two rings, so that focus shows on white and on teal, and inside clipped cards. */
       [tabindex]:focus-visible {
         outline: 2px solid #084b4d;

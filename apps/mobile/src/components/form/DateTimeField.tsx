@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Row';
+import { roomForText } from '@/theme/large-text';
 import { DateBox } from './DateBox';
 import type { DateLimits } from './DateSheet';
 import type { FieldProps } from './field-props';
@@ -69,6 +70,6 @@ export function DateTimeField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 200 },
-  time: { flexGrow: 1, flexBasis: 136 },
+  date: { flexGrow: 3, flexShrink: 1, flexBasis: roomForText(200) },
+  time: { flexGrow: 1, flexShrink: 1, flexBasis: roomForText(136) },
 });

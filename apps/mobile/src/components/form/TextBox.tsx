@@ -3,7 +3,9 @@ import { useId, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { Button } from '@/components/ui/Button';
-import { colors, radii, spacing } from '@/theme/tokens';
+import { roomForText } from '@/theme/large-text';
+import { textSize } from '@/theme/text-scale';
+import { colors, radii, spacing, typography } from '@/theme/tokens';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -73,7 +75,11 @@ export function TextBox({
           placeholderTextColor={colors.textMuted}
           outlineStyle={styles.outline}
           style={styles.input}
-          contentStyle={[kind === 'multiline' && styles.multiline, isSecret && styles.beforeReveal]}
+          contentStyle={[
+            styles.text,
+            kind === 'multiline' && styles.multiline,
+            isSecret && styles.beforeReveal,
+          ]}
           {...KINDS[kind]}
           {...input}
         />
@@ -94,8 +100,12 @@ export function TextBox({
 
 const styles = StyleSheet.create({
   input: { backgroundColor: colors.card },
+  text: {
+    fontSize: textSize(typography.body.fontSize),
+    lineHeight: textSize(typography.body.lineHeight),
+  },
   outline: { borderRadius: radii.md },
-  multiline: { minHeight: 96, paddingTop: spacing.md, paddingBottom: spacing.md },
-  beforeReveal: { paddingRight: 72 },
+  multiline: { minHeight: roomForText(96), paddingTop: spacing.md, paddingBottom: spacing.md },
+  beforeReveal: { paddingRight: roomForText(72) },
   reveal: { position: 'absolute', top: 0, bottom: 0, right: spacing.xs, justifyContent: 'center' },
 });

@@ -15,19 +15,23 @@ const STEPS = [
     title: 'Add your first building',
     message: 'Tasks, chemicals and issues all belong to a place, so start with one.',
     action: 'Add a building',
-    href: '/locations/building-form',
+    open: () => router.push('/locations/building-form'),
   },
   {
     title: 'Choose what to inspect',
     message: 'A template lists the items of an inspection. Take a starter or write your own.',
     action: 'Add a template',
-    href: '/templates',
+    open: () => router.push('/templates'),
   },
   {
     title: 'Schedule the first task',
     message: 'Say where, who and how often. It shows on that person’s Home when it is due.',
     action: 'Schedule a task',
-    href: '/task-form',
+    open: () => {
+      // Beneath the form, so that saving ends on the new task, whoever it is for.
+      router.navigate('/schedule');
+      router.push('/task-form');
+    },
   },
 ] as const;
 
@@ -53,7 +57,7 @@ export function FirstSteps(): ReactElement | null {
       <Text variant="small" color="textSecondary">
         {step.message}
       </Text>
-      <Button label={step.action} icon="add" onPress={() => router.push(step.href)} />
+      <Button label={step.action} icon="add" onPress={step.open} />
       {hasBuilding && isAlone && isAdmin(user) && (
         <Button
           label="Invite your team"

@@ -26,6 +26,7 @@ import { useRunResults, type ResultChange } from '@/hooks/useRunResults';
 import { deleteRecord, saveRecord, useAction } from '@/hooks/useSave';
 import { goBack } from '@/lib/navigation';
 import { noteError } from '@/lib/note-error';
+import { roomForText } from '@/theme/large-text';
 import { sizes, spacing } from '@/theme/tokens';
 import { answeredLabel } from './run-labels';
 import { confirmDiscard, confirmFailsWithoutNote } from './run-questions';
@@ -164,5 +165,5 @@ const styles = StyleSheet.create({
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   bar: { flex: 1 },
   items: { gap: spacing.md },
-  submit: { minHeight: sizes.field, flexGrow: 1, flexBasis: 150 },
+  submit: { minHeight: sizes.field, flexGrow: 1, flexBasis: roomForText(150) },
 });

@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { blankResult, type ResultChange } from '@/hooks/useRunResults';
 import { noteError } from '@/lib/note-error';
+import { roomForText } from '@/theme/large-text';
 import { surfaces } from '@/theme/surfaces';
 import { colors, spacing } from '@/theme/tokens';
 import { AnswerButtons } from './AnswerButtons';
@@ -124,6 +125,6 @@ const styles = StyleSheet.create({
   question: { flexDirection: 'row', gap: 6 },
   fill: { flex: 1 },
   extras: { marginVertical: -spacing.sm },
-  photoButton: { flexGrow: 1, flexBasis: 120 },
+  photoButton: { flexGrow: 1, flexBasis: roomForText(120) },
   ownLine: { width: '100%', paddingVertical: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { saveRecord, useAction } from '@/hooks/useSave';
 import { ATTEMPT_REASON_LABELS, optionsOf } from '@/lib/labels';
 import { noteError } from '@/lib/note-error';
+import { roomForText } from '@/theme/large-text';
 import { sizes } from '@/theme/tokens';
 import { TapGuard } from './TapGuard';
 
@@ -71,5 +72,5 @@ export function CouldNotDo({ taskId, onRecorded }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   gloved: { minHeight: sizes.field },
-  reason: { flexGrow: 1, flexBasis: '40%' },
+  reason: { flexGrow: 1, flexBasis: '40%', minWidth: roomForText(112) },
 });

@@ -24,7 +24,7 @@ export function NextStop({ after }: { after: Task | undefined }): ReactElement {
             {place}
           </Text>
         )}
-        <Text variant="caption" color="textSecondary" centered numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" centered numberOfLines={2}>
           {next?.title ?? 'No more stops on your route today.'}
         </Text>
       </View>

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { useStartStop } from '@/hooks/useDayRoute';
 import { saveRecord, useAction } from '@/hooks/useSave';
+import { roomForText } from '@/theme/large-text';
 import { sizes } from '@/theme/tokens';
 import { CouldNotDo } from './CouldNotDo';
 import { TapGuard } from './TapGuard';
@@ -53,5 +54,5 @@ export function TaskActions({ task, isBegun }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  main: { minHeight: sizes.field, flexGrow: 1, flexBasis: 170 },
+  main: { minHeight: sizes.field, flexGrow: 1, flexBasis: roomForText(170) },
 });

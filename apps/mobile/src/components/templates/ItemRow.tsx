@@ -5,6 +5,7 @@ import { FieldFrame } from '@/components/form/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { textSize } from '@/theme/text-scale';
 import { surfaces } from '@/theme/surfaces';
 import { colors, radii, shadows, sizes, spacing, typography } from '@/theme/tokens';
 import { DRAG_HANDLE_STYLE } from './drag-handle-style';
@@ -102,7 +103,8 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   controls: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   input: {
-    ...typography.body,
+    fontSize: textSize(typography.body.fontSize),
+    lineHeight: textSize(typography.body.lineHeight),
     minHeight: sizes.button,
     marginBottom: spacing.md,
     padding: spacing.md,

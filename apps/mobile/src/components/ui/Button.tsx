@@ -1,6 +1,7 @@
 // A labelled button. The label wraps, so large text is never cut off.
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { roomForText } from '@/theme/large-text';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -94,6 +95,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: sizes.touch, minWidth: sizes.touch, gap: 6, paddingHorizontal: spacing.md },
-  grow: { flexGrow: 1, flexBasis: 112 },
+  grow: { flexGrow: 1, flexBasis: roomForText(112) },
   label: { flexShrink: 1 },
 });

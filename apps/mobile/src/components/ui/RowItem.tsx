@@ -1,6 +1,7 @@
 // One row: a tile, a title with its subtitle and badges, and whatever trails. See also RowCard.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { IS_LARGE_TEXT } from '@/theme/large-text';
 import { colors, sizes, spacing, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -50,7 +51,7 @@ export function RowItem({
   style,
 }: Props): ReactElement {
   const isCheckbox = selected !== undefined;
-  const hasChevron = onPress && !isCheckbox && !actions;
+  const hasChevron = onPress && !isCheckbox && !actions && !IS_LARGE_TEXT;
   const content = (
     <>
       {isCheckbox && (
@@ -60,7 +61,7 @@ export function RowItem({
           color={selected ? colors.primary : colors.textMuted}
         />
       )}
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} size={tileSize} />)}
+      {leading ?? (icon && !IS_LARGE_TEXT && <IconTile icon={icon} tone={tone} size={tileSize} />)}
       <View style={styles.words}>
         <Text variant="rowTitle">{title}</Text>
         {!!subtitle && (

@@ -1,6 +1,7 @@
 // The search box at the top of a list.
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { textSize } from '@/theme/text-scale';
 import { colors, radii, sizes, spacing, typography } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -61,7 +62,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touch,
-    fontSize: typography.body.fontSize,
+    fontSize: textSize(typography.body.fontSize),
     color: colors.text,
   },
 });

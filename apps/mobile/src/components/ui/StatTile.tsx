@@ -1,6 +1,7 @@
 // A figure with its icon and label. In a Row, tiles share the width two or three abreast.
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { roomForText } from '@/theme/large-text';
 import { spacing, type Tone } from '@/theme/tokens';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -54,10 +55,11 @@ export function StatTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm },
+  tile: { flexGrow: 1, flexBasis: '40%', minWidth: roomForText(112), gap: spacing.sm },
   compact: {
     flexGrow: 1,
     flexBasis: '28%',
+    minWidth: roomForText(80),
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,

@@ -1,10 +1,13 @@
 // Text in one of the theme's type styles.
 import type { ReactElement, ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { textSize } from '@/theme/text-scale';
 import { colors, tones, typography, type Tone } from '@/theme/tokens';
 
+type Variant = keyof typeof typography;
+
 interface Props extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: Variant;
   color?: keyof typeof colors;
   /** Colours the text as a status, in place of `color`. */
   tone?: Tone;
@@ -29,7 +32,7 @@ export function Text({
       aria-level={heading}
       {...rest}
       style={[
-        variants[variant],
+        rest.maxFontSizeMultiplier ? sized(variant, rest.maxFontSizeMultiplier) : variants[variant],
         { color: tone ? tones[tone].text : colors[color] },
         centered ? styles.centered : styles.left,
         style,
@@ -38,7 +41,18 @@ export function Text({
   );
 }
 
-const variants = StyleSheet.create(typography);
+function sized(variant: Variant, mostScale?: number): TextStyle {
+  const { fontSize, lineHeight, fontWeight } = typography[variant];
+  return {
+    fontSize: textSize(fontSize, mostScale),
+    lineHeight: textSize(lineHeight, mostScale),
+    fontWeight,
+  };
+}
+
+const variants = StyleSheet.create(
+  Object.fromEntries(Object.keys(typography).map(name => [name, sized(name as Variant)]))
+);
 const styles = StyleSheet.create({
   left: { textAlign: 'left' },
   centered: { textAlign: 'center' },
