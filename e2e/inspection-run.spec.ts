@@ -57,6 +57,14 @@ test('Submit tapped twice finishes once and stays on the summary', async ({
   await expectSummary(page);
 });
 
+const storedOnDevice = (page: Page): Promise<string> =>
+  page.evaluate(async () => {
+    const resultOf = request =>
+      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open('campus-safety'));
+    return String(await resultOf(database.transaction('values').objectStore('values').getAll()));
+  });
+
 test('a killed app resumes with its answers and a half-typed note', async ({
   deviceOf,
   server,
@@ -70,6 +78,8 @@ test('a killed app resumes with its answers and a half-typed note', async ({
   for (const item of items.slice(0, 6)) await answer(page, item, 'Pass');
   await button(runItem(page, 'Check 7'), 'Add note').click();
   await page.keyboard.type('The cap is cr');
+  // A test types faster than a disk writes. Nothing but the keystrokes may cause this write.
+  await expect.poll(() => storedOnDevice(page)).toContain('The cap is cr');
 
   const reopened = await page.context().newPage();
   await page.close();

@@ -19,7 +19,7 @@ const STEPS = [
 const DAYS = Array.from({ length: 731 }, (_, day) => new Date(Date.UTC(2027, 0, 1 + day)));
 const dateOf = moment => moment.toISOString().slice(0, 10);
 
-/** The spec's arithmetic in UTC, where no clock changes. */
+/** The same arithmetic in UTC, where no clock changes. */
 function stepOf(day, repeat) {
   const [year, month, date] = [day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate()];
   if (repeat === 'weekly') return dateOf(new Date(Date.UTC(year, month, date + 7)));
