@@ -47,11 +47,21 @@ export function useRunResults(run: Inspection): RunResults {
     return stored ? resultsOf(stored, latest.current) : [];
   }, [id]);
 
-  const save = useCallback((): void => {
-    saveRecord('inspections', id, { results: current().map(withinLimits) }).then(
-      () => setFailure(undefined),
-      (error: Error) => setFailure(error.message)
-    );
+  // Keystrokes made during a write go together in the next, so the disk is never far behind.
+  const writing = useRef({ isBusy: false, isBehind: false });
+  const save = useCallback(async (): Promise<void> => {
+    const state = writing.current;
+    state.isBehind = true;
+    if (state.isBusy) return;
+    state.isBusy = true;
+    while (state.isBehind) {
+      state.isBehind = false;
+      await saveRecord('inspections', id, { results: current().map(withinLimits) }).then(
+        () => setFailure(undefined),
+        (error: Error) => setFailure(error.message)
+      );
+    }
+    state.isBusy = false;
   }, [id, current]);
 
   const change = useCallback(
@@ -59,12 +69,12 @@ export function useRunResults(run: Inspection): RunResults {
       const before = current().find(result => result.item_id === itemId) ?? blankResult(itemId);
       latest.current = new Map(latest.current).set(itemId, { ...before, ...fields });
       setEntered(latest.current);
-      save();
+      void save();
       return current();
     },
     [current, save]
   );
 
   const results = useMemo(() => resultsOf(run, entered), [run, entered]);
-  return { results, change, failure, saveAgain: save };
+  return { results, change, failure, saveAgain: () => void save() };
 }
