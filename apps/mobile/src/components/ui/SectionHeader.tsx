@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
