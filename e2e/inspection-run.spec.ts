@@ -90,6 +90,32 @@ test('a killed app resumes with its answers and a half-typed note', async ({
   await expect(button(runItem(reopened, 'Check 7'), 'Pass')).toBeInViewport();
 });
 
+test('a reload keeps an answer and a note that a slow disk had not taken yet', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.schedule();
+  const page = await deviceOf(server.technician);
+  await startNext(page);
+  await page.evaluate(() => {
+    indexedDB.open('campus-safety').onsuccess = ({ target }) => {
+      const store = target.result.transaction('values', 'readwrite').objectStore('values');
+      const keepBusy = () => (store.count().onsuccess = keepBusy);
+      keepBusy();
+    };
+  });
+  await answer(page, PATH, 'Fail');
+  await noteOf(page, PATH).fill('A cart blocks it');
+  await page.reload();
+
+  await expectAnswer(page, PATH, 'Fail');
+  await expect
+    .poll(async () => (await campus.list('inspections'))[0]?.results)
+    .toMatchObject([{ answer: 'fail', note: 'A cart blocks it' }]);
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+});
+
 test('a run finishes on the items it began with, whatever the template becomes', async ({
   deviceOf,
   server,

@@ -1,6 +1,7 @@
 // A run's answers. They show at once, and each change is saved as it is made.
+import { holdUnsaved, unsavedResults } from '@/services/unsaved-results';
 import { LIMITS, type Inspection, type ItemResult } from '@campus-safety/domain';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { currentTables } from './useRecords';
 import { saveRecord } from './useSave';
 
@@ -14,9 +15,12 @@ export const blankResult = (item_id: string): ItemResult => ({
   photo_ids: [],
 });
 
+export const byItem = (results: readonly ItemResult[]): Entered =>
+  new Map(results.map(result => [result.item_id, result]));
+
 /** What was entered on this screen, over what is stored, in the order of the items. */
 function resultsOf({ items, results }: Inspection, entered: Entered): ItemResult[] {
-  const stored = new Map(results.map(result => [result.item_id, result]));
+  const stored = byItem(results);
   return items.flatMap(({ id }) => entered.get(id) ?? stored.get(id) ?? []);
 }
 
@@ -37,7 +41,7 @@ interface RunResults {
 
 export function useRunResults(run: Inspection): RunResults {
   const { id } = run;
-  const [entered, setEntered] = useState<Entered>(new Map());
+  const [entered, setEntered] = useState<Entered>(() => byItem(unsavedResults(id)));
   // Taps can come faster than the screen is drawn, and each must build on the last.
   const latest = useRef(entered);
   const [failure, setFailure] = useState<string>();
@@ -57,7 +61,10 @@ export function useRunResults(run: Inspection): RunResults {
     while (state.isBehind) {
       state.isBehind = false;
       await saveRecord('inspections', id, { results: current().map(withinLimits) }).then(
-        () => setFailure(undefined),
+        () => {
+          if (!state.isBehind) holdUnsaved(id, []);
+          setFailure(undefined);
+        },
         (error: Error) => setFailure(error.message)
       );
     }
@@ -70,10 +77,15 @@ export function useRunResults(run: Inspection): RunResults {
       latest.current = new Map(latest.current).set(itemId, { ...before, ...fields });
       setEntered(latest.current);
       void save();
+      holdUnsaved(id, [...latest.current.values()].map(withinLimits));
       return current();
     },
-    [current, save]
+    [id, current, save]
   );
+
+  useEffect(() => {
+    if (latest.current.size > 0) void save();
+  }, [save]);
 
   const results = useMemo(() => resultsOf(run, entered), [run, entered]);
   return { results, change, failure, saveAgain: () => void save() };

@@ -1,4 +1,5 @@
 // An inspection's answers, notes, photos and issues, to be read and not changed.
+import { byItem } from '@/hooks/useRunResults';
 import { ANSWERS, type Inspection, type ItemResult } from '@campus-safety/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,7 @@ import { ANSWER_LABELS } from './run-labels';
 export function Findings({ run }: { run: Inspection }): ReactElement {
   const raised = useTable('issues').where('inspection_id', run.id);
   const issues = sortedBy(raised, issue => issue.created_at);
-  const results = new Map(run.results.map(result => [result.item_id, result]));
+  const results = byItem(run.results);
   return (
     <>
       <Row gap="md">

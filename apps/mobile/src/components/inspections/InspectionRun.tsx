@@ -22,7 +22,7 @@ import { useFailedLastTime } from '@/hooks/useFailedLastTime';
 import { usePlaceLabel } from '@/hooks/useNames';
 import { useRecord } from '@/hooks/useRecords';
 import { useReveal } from '@/hooks/useReveal';
-import { useRunResults, type ResultChange } from '@/hooks/useRunResults';
+import { byItem, useRunResults, type ResultChange } from '@/hooks/useRunResults';
 import { deleteRecord, saveRecord, useAction } from '@/hooks/useSave';
 import { goBack } from '@/lib/navigation';
 import { noteError } from '@/lib/note-error';
@@ -45,7 +45,7 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
   const { scrollRef, contentRef, register, reveal } = useReveal();
   const [prompt, setPrompt] = useState<Prompt>();
   const unanswered = unansweredItems(items, results);
-  const resultsByItem = new Map(results.map(result => [result.item_id, result]));
+  const resultsByItem = byItem(results);
 
   // A resumed run opens where it was left.
   const resumeAt = useRef(results.length > 0 ? unanswered[0]?.id : undefined);
