@@ -31,6 +31,18 @@
       #root [aria-hidden='true']:has([role='main']) {
         visibility: hidden;
       }
+      [data-touchable]:not([aria-disabled='true']) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      @media (hover: hover) {
+        [data-touchable]:not([aria-disabled='true']):hover {
+          background-image: linear-gradient(#1118270a 0 0);
+        }
+      }
+      [data-touchable]:not([aria-disabled='true']):active {
+        background-image: linear-gradient(#11182724 0 0);
+      }
       /* Two rings, so that focus shows on white and on teal, and inside clipped cards. */
       [tabindex]:focus-visible {
         outline: 2px solid #084b4d;

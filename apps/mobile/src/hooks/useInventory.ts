@@ -1,7 +1,7 @@
 // The inventory's search and filters, and the containers that pass them.
 import { expiryFlagOn, type ExpiryFlag } from '@campus-safety/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { containerSearch, type Found } from '@/lib/container-search';
 import { useToday } from './useSession';
 import { useTableInView } from './useTableInView';
@@ -53,6 +53,5 @@ export function useInventory({ query, standing, roomId, hazards }: InventoryFilt
       );
     return containerSearch(passing);
   }, [table, today, standing, roomId, hazards]);
-  const settledQuery = useDeferredValue(query);
-  return useMemo(() => search(settledQuery), [search, settledQuery]);
+  return useMemo(() => search(query), [search, query]);
 }

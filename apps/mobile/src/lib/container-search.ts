@@ -89,13 +89,13 @@ export function containerSearch(containers: readonly Container[]): (typed: strin
   );
   for (const name of names) name.containers.sort(soonestExpiry);
   const all = containersOf(names);
-  let casTerms: Term[] | undefined;
+  const casTerms = termsOf(all, container => container.cas);
 
   return typed => {
     const query = typed.trim().toLowerCase().replace(/\s+/g, ' ');
     if (query === '') return { containers: all, isApproximate: false };
     const cas = asCas(query);
-    const numbers = cas === null ? [] : (casTerms ??= termsOf(all, container => container.cas));
+    const numbers = cas === null ? [] : casTerms;
     const byCas = containersOf(plainMatches(numbers, cas ?? query));
     const byName = containersOf(plainMatches(names, query));
     const plain = byCas.length > 0 ? [...new Set([...byCas, ...byName])] : byName;

@@ -1,7 +1,7 @@
 // The browser's IndexedDB, owned by one tab at a time. The newest tab takes it, and from then on
 // an older tab's writes fail, so two tabs can never overwrite each other's outbox.
 import { newId } from '@/lib/new-id';
-import { openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import { openDB, unwrap, type DBSchema, type IDBPDatabase } from 'idb';
 
 interface Schema extends DBSchema {
   values: { key: string; value: string };
@@ -35,16 +35,17 @@ export const database = claim();
 export const startingWith = (prefix: string): IDBKeyRange =>
   IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
-export async function writeAsOwner<Name extends Store>(
-  name: Name,
-  write: (store: IDBPObjectStore<Schema, Store[], Name, 'readwrite'>) => Promise<unknown>
+/** `write` gets the bare store: a promise for each of a thousand requests costs more than they do. */
+export async function writeAsOwner(
+  name: Store,
+  write: (store: IDBObjectStore) => void
 ): Promise<void> {
   const stores: Store[] = ['values', name];
   const transaction = (await database).transaction(stores, 'readwrite', { durability: 'strict' });
   const writeIfOwner = async (): Promise<void> => {
     const owner = await transaction.objectStore('values').get(OWNER_KEY);
     if (owner !== thisTab) throw new Error('Campus Safety is now open in another tab.');
-    await write(transaction.objectStore(name));
+    write(unwrap(transaction.objectStore(name)));
   };
   await Promise.all([writeIfOwner(), transaction.done]);
 }

@@ -9,11 +9,12 @@ export const deviceStorage: DeviceStorage = {
     return Promise.all(keys.map(async key => (await store.get(key)) ?? null));
   },
   write: entries =>
-    writeAsOwner('values', store =>
-      Promise.all(
-        entries.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key)))
-      )
-    ),
+    writeAsOwner('values', store => {
+      for (const [key, value] of entries) {
+        if (value === null) store.delete(key);
+        else store.put(value, key);
+      }
+    }),
 };
 
 export function onStorageTaken(handler: (takeBack: () => void) => void): void {

@@ -1,6 +1,6 @@
 // The Schedule: a week of work under its strip, with the team beside it on a desktop.
 import { isManager, laterOf } from '@campus-safety/domain';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -10,7 +10,7 @@ import { useAgenda } from '@/hooks/useAgenda';
 import { useSelection } from '@/hooks/useSelection';
 import { useCurrentUser, useToday } from '@/hooks/useSession';
 import { startingFilters } from '@/lib/schedule/filters';
-import { useScheduleStore } from '@/store/schedule.store';
+import { takeAddedDate } from '@/store/schedule.store';
 import { spacing } from '@/theme/tokens';
 import { AgendaEnd } from './AgendaEnd';
 import { AgendaList } from './AgendaList';
@@ -43,11 +43,14 @@ export function ScheduleScreen(): ReactElement {
     setFilters(startingFilters(user));
     setQuery('');
   };
-  const showAdded = useEffectEvent((addedOn: string) => {
+  const navigation = useNavigation();
+  const showAdded = useEffectEvent(() => {
+    const addedOn = takeAddedDate();
+    if (!addedOn) return;
     goTo(laterOf(addedOn, today));
     clearFilters();
   });
-  useEffect(() => useScheduleStore.subscribe(({ addedOn }) => showAdded(addedOn)), []);
+  useEffect(() => navigation.addListener('focus', () => showAdded()), [navigation]);
 
   const people = {
     loads: agenda.loads,

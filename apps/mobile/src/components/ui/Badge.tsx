@@ -1,5 +1,6 @@
 // A status in words on a coloured pill.
-import type { ReactElement } from 'react';
+import { stylesOf } from '@/theme/styles-of';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -11,16 +12,18 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'grey', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, tone = 'grey', icon }: BadgeProps): ReactElement {
   return (
-    <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
+    <View style={[styles.pill, fills[tone]]}>
       {icon && <Icon name={icon} size={12} color={tones[tone].text} />}
       <Text variant="badge" tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>
   );
-}
+});
+
+const fills = stylesOf(tones, ({ fill }) => ({ backgroundColor: fill }));
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,5 +1,5 @@
 // The app's motif: a filled icon on a rounded square tinted with its colour.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, tones, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +13,13 @@ interface Props {
   solid?: boolean;
 }
 
-export function IconTile({ icon, tone = 'teal', size = 48, round, solid }: Props): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'teal',
+  size = 48,
+  round,
+  solid,
+}: Props): ReactElement {
   const palette = tones[tone];
   const shape = { width: size, height: size, borderRadius: round ? radii.pill : size * 0.3 };
   return (
@@ -25,6 +31,6 @@ export function IconTile({ icon, tone = 'teal', size = 48, round, solid }: Props
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

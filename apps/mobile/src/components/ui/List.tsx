@@ -17,6 +17,9 @@ const FOLLOW_THE_TOP = { disabled: true };
 /** How far beyond the screen rows are drawn. FlashList would draw twice as far in a browser. */
 const DRAW_DISTANCE = 250;
 
+/** A screenful at once. Two rows at a time, the default, costs a layout for each pair. */
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
+
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
@@ -27,6 +30,7 @@ export function List<Item>({ onRefresh, header, empty, ...rest }: Props<Item>): 
   return (
     <FlashList
       drawDistance={drawDistance}
+      overrideProps={FIRST_ROWS}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

@@ -1,4 +1,5 @@
 // Lays its children side by side, and wraps them when they do not fit.
+import { stylesOf } from '@/theme/styles-of';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '@/theme/tokens';
@@ -8,7 +9,9 @@ interface Props extends ViewProps {
 }
 
 export function Row({ gap = 'sm', style, ...rest }: Props): ReactElement {
-  return <View {...rest} style={[styles.row, { gap: spacing[gap] }, style]} />;
+  return <View {...rest} style={[styles.row, gaps[gap], style]} />;
 }
+
+const gaps = stylesOf(spacing, gap => ({ gap }));
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap' } });

@@ -1,4 +1,5 @@
 // Text in one of the theme's type styles.
+import { stylesOf } from '@/theme/styles-of';
 import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { textSize } from '@/theme/text-scale';
@@ -32,8 +33,10 @@ export function Text({
       aria-level={heading}
       {...rest}
       style={[
-        rest.maxFontSizeMultiplier ? sized(variant, rest.maxFontSizeMultiplier) : variants[variant],
-        { color: tone ? tones[tone].text : colors[color] },
+        rest.maxFontSizeMultiplier
+          ? sized(typography[variant], rest.maxFontSizeMultiplier)
+          : variants[variant],
+        tone ? toneInks[tone] : inks[color],
         centered ? styles.centered : styles.left,
         style,
       ]}
@@ -41,8 +44,10 @@ export function Text({
   );
 }
 
-function sized(variant: Variant, mostScale?: number): TextStyle {
-  const { fontSize, lineHeight, fontWeight } = typography[variant];
+function sized(
+  { fontSize, lineHeight, fontWeight }: (typeof typography)[Variant],
+  mostScale?: number
+): TextStyle {
   return {
     fontSize: textSize(fontSize, mostScale),
     lineHeight: textSize(lineHeight, mostScale),
@@ -50,9 +55,9 @@ function sized(variant: Variant, mostScale?: number): TextStyle {
   };
 }
 
-const variants = StyleSheet.create(
-  Object.fromEntries(Object.keys(typography).map(name => [name, sized(name as Variant)]))
-);
+const variants = stylesOf(typography, sized);
+const inks = stylesOf(colors, color => ({ color }));
+const toneInks = stylesOf(tones, ({ text }) => ({ color: text }));
 const styles = StyleSheet.create({
   left: { textAlign: 'left' },
   centered: { textAlign: 'center' },

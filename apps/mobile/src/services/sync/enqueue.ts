@@ -53,6 +53,7 @@ export function enqueue(
 ): Enqueued {
   const records = new RecordSet(view.records);
   const put = new Map<number, OutboxItem>();
+  const at = now();
   let last = items.at(-1);
   for (const edit of edits) {
     const { resource: entity, id: record_id } = edit;
@@ -63,7 +64,7 @@ export function enqueue(
       op: edit.fields ? ('upsert' as const) : ('delete' as const),
       record_id,
       payload: payloadOf(edit, before),
-      at: now(),
+      at,
       existing: before !== undefined && entity !== 'inspections',
     };
     const { changes } = view.decide(write, records);
