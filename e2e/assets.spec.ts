@@ -118,7 +118,7 @@ test('a technician adds, edits and deletes an asset of their own', async ({
   server,
   campus,
 }) => {
-  await campus.put('buildings', { name: 'Science Hall', code: 'SCI' });
+  await campus.addBuilding();
   const page = await deviceOf(server.technician);
   await page.goto('/app/safety-assets');
   await expect(shownExactly(page, 'No safety assets yet')).toBeVisible();

@@ -1,8 +1,8 @@
 // What all lists and records share: a prompt when empty, and the time of the last change.
 import { formatMoment } from '../apps/mobile/src/lib/format';
 import { expect, test } from './support/fixtures';
+import { shown } from './support/steps';
 
-const prompt = (page, text) => page.getByText(text).filter({ visible: true });
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 test('empty lists say so, and offer to add only where the role allows', async ({
@@ -16,13 +16,13 @@ test('empty lists say so, and offer to add only where the role allows', async ({
     [server.manager, 2],
   ] as const) {
     const page = await deviceOf(who);
-    await expect(prompt(page, 'Nothing to do today')).toBeVisible();
+    await expect(shown(page, 'Nothing to do today')).toBeVisible();
     await openTab(page, 'Schedule');
-    await expect(prompt(page, /^Nothing is due/)).toBeVisible();
+    await expect(shown(page, /^Nothing is due/)).toBeVisible();
     const add = page.getByRole('button', { name: /^(New task|Schedule a task)$/ });
     await expect(add).toHaveCount(scheduleButtons);
     await openTab(page, 'Assets');
-    await expect(prompt(page, 'No safety assets yet')).toBeVisible();
+    await expect(shown(page, 'No safety assets yet')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Add asset' }).last()).toBeVisible();
   }
 });
@@ -38,5 +38,5 @@ test('a record shows a colleague’s edit, and when it was made', async ({
   const { updated_at } = await campus.put('tasks', { id, title: 'Shower check' });
   await expect(page.getByRole('heading', { name: 'Shower check' })).toBeVisible();
   const moment = formatMoment(updated_at, server.institution.time_zone).replace(/\s/g, ' ');
-  await expect(prompt(page, `Updated ${moment}`)).toBeVisible();
+  await expect(shown(page, `Updated ${moment}`)).toBeVisible();
 });

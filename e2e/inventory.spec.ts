@@ -16,7 +16,7 @@ import {
 } from './support/steps';
 
 async function addRooms(campus) {
-  const { id: building_id } = await campus.put('buildings', { name: 'Science Hall', code: 'SCI' });
+  const { id: building_id } = await campus.addBuilding();
   const room = await campus.put('rooms', { building_id, name: '204' });
   const store = await campus.put('rooms', { building_id, name: 'Store' });
   const { today } = campus;

@@ -5,13 +5,12 @@ import path from 'node:path';
 import { isUnfinished, photoIdsIn, plusDays } from '@campus-safety/domain';
 import { WEB_BUILD } from '@campus-safety/server';
 import { EYEWASH_ITEMS } from './support/campus';
-import { expect, homeTab, signIn, test } from './support/fixtures';
+import { expect, homeTab, signIn, test, KEEPS_APP } from './support/fixtures';
 import { addPhotos, SAMPLE_WIDTH } from './support/photos';
 import { answer, doInspection, expectAnswer, runItem } from './support/run';
 import { button, shown } from './support/steps';
 
 const [PATH] = EYEWASH_ITEMS;
-const KEEPS_APP = { serviceWorkers: 'allow' } as const;
 
 const syncPill = (page, label) => button(page, `Sync: ${label}`);
 

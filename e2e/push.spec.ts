@@ -25,7 +25,7 @@ const answering = answer => context =>
 const raisedOn = page => page.evaluate(() => window.raised.map(({ title, body }) => [title, body]));
 
 async function reportCritical(server, campus, title) {
-  const { id: building_id } = await campus.put('buildings', { name: 'Science Hall', code: 'SCI' });
+  const { id: building_id } = await campus.addBuilding();
   return campus.put('issues', { title, severity: 'critical', building_id }, server.technician);
 }
 
@@ -42,7 +42,7 @@ test('acceptance check 10: a technician’s critical issue is pushed to a manage
   server,
   campus,
 }) => {
-  const building = await campus.put('buildings', { name: 'Science Hall', code: 'SCI' });
+  const building = await campus.addBuilding();
   const manager = await deviceOf(server.manager, {
     path: '/overview',
     prepare: answering('granted'),

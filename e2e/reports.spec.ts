@@ -1,7 +1,7 @@
 // Issues and incidents, from the report to closing.
 import { randomUUID } from 'node:crypto';
 import { plusDays } from '@campus-safety/domain';
-import { expect, test } from './support/fixtures';
+import { expect, test, KEEPS_APP } from './support/fixtures';
 import { addPhotos, SAMPLE_WIDTH } from './support/photos';
 import {
   answerDialog,
@@ -16,10 +16,6 @@ import {
   shownExactly,
 } from './support/steps';
 
-const addBuilding = campus => campus.put('buildings', { name: 'Science Hall', code: 'SCI' });
-
-const KEEPS_APP = { serviceWorkers: 'allow' } as const;
-
 /** The app's files are then on the device, so any screen opens offline. */
 const appIsKept = page => page.evaluate(() => navigator.serviceWorker.ready.then(() => true));
 
@@ -28,7 +24,7 @@ test('acceptance check 9: an issue filed offline with 2 photos reaches a second 
   server,
   campus,
 }) => {
-  await addBuilding(campus);
+  await campus.addBuilding();
   const second = await deviceOf(server.manager);
   await second.goto('/app/issues');
   await expect(shownExactly(second, 'No issues to show')).toBeVisible();
@@ -61,7 +57,7 @@ test('a pending critical issue says that nobody has been told yet', async ({
   server,
   campus,
 }) => {
-  await addBuilding(campus);
+  await campus.addBuilding();
   const page = await deviceOf(server.technician, KEEPS_APP);
   await page.goto('/app/issue-form');
   await field(page, 'Title').fill('Gas smell');
@@ -81,7 +77,7 @@ test('a reporter edits, comments and resolves, and only a manager assigns and cl
   server,
   campus,
 }) => {
-  const { id: building_id } = await addBuilding(campus);
+  const { id: building_id } = await campus.addBuilding();
   const { id } = await campus.put(
     'issues',
     { title: 'Blocked exit', severity: 'high', building_id },
@@ -129,7 +125,7 @@ test('a reporter edits, comments and resolves, and only a manager assigns and cl
 });
 
 test('issues closed long ago load on demand', async ({ deviceOf, server, campus }) => {
-  const { id: building_id } = await addBuilding(campus);
+  const { id: building_id } = await campus.addBuilding();
   const payload = { title: 'Old leak', severity: 'low', status: 'closed', building_id };
   const write = {
     id: 'old',
@@ -152,7 +148,7 @@ test('an incident in the future is refused, and the report is kept until it is p
   server,
   campus,
 }) => {
-  await addBuilding(campus);
+  await campus.addBuilding();
   const { today } = campus;
   const page = await deviceOf(server.technician);
   await page.goto('/app/incidents');
@@ -188,7 +184,7 @@ test('acceptance check 11: closing an incident takes a review note', async ({
   server,
   campus,
 }) => {
-  const { id: building_id } = await addBuilding(campus);
+  const { id: building_id } = await campus.addBuilding();
   const report = {
     type: 'fire',
     occurred_at: server.now().toISOString(),

@@ -64,7 +64,7 @@ export function campusOn(server: StandIn) {
     return made.get(key) as Promise<Records[R]>;
   }
 
-  const buildingNamed = (name = 'Science Hall') =>
+  const addBuilding = (name = 'Science Hall') =>
     putOnce('buildings', { name, code: name.slice(0, 3).toUpperCase() });
 
   const roomIn = (building: { id: string }, name = '204', floor?: string) =>
@@ -83,7 +83,7 @@ export function campusOn(server: StandIn) {
       title: 'Eyewash check',
       type: 'inspection',
       template_id: isInspection ? (await templateOf(items)).id : null,
-      room_id: (await roomIn(await buildingNamed(building), room, floor)).id,
+      room_id: (await roomIn(await addBuilding(building), room, floor)).id,
       assignee_id: server.technician.user.id,
       due_date: date(dueIn),
       repeat: 'weekly',
@@ -93,7 +93,7 @@ export function campusOn(server: StandIn) {
 
   /** Science Hall with these rooms, and an eyewash template. Its `schedule` takes the first room. */
   async function addScienceHall(roomNames: string[] = ['204']) {
-    const building = await buildingNamed();
+    const building = await addBuilding();
     const rooms: Records['rooms'][] = [];
     for (const name of roomNames) rooms.push(await roomIn(building, name));
     return {
@@ -120,7 +120,18 @@ export function campusOn(server: StandIn) {
   const taskStates = async (): Promise<string[]> =>
     (await list('tasks')).map(task => `${task.due_date} ${task.status}`).sort();
 
-  return { put, list, today, date, words, addScienceHall, schedule, inspect, taskStates };
+  return {
+    put,
+    list,
+    today,
+    date,
+    words,
+    addBuilding,
+    addScienceHall,
+    schedule,
+    inspect,
+    taskStates,
+  };
 }
 
 export type Campus = ReturnType<typeof campusOn>;

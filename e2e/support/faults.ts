@@ -19,7 +19,7 @@ export type Fault =
 /** One fault for every API request, or a choice for each. The web app's files are always served. */
 export type FaultRule = Fault | undefined | ((request: FastifyRequest) => Fault | undefined);
 
-export const REJECTION = { code: 'rejected', message: 'The server refused this change.' };
+const REJECTION = { code: 'rejected', message: 'The server refused this change.' };
 
 const PORTAL_PAGE = '<!doctype html><title>Campus Wi-Fi</title><h1>Sign in to the network</h1>';
 

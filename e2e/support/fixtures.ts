@@ -13,6 +13,9 @@ import { button, field } from './steps';
 
 export { expect };
 
+/** For a device that opens the app with no network. */
+export const KEEPS_APP = { serviceWorkers: 'allow' } as const;
+
 export const homeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });
 
 export async function submitSignIn(page: Page, email: string, password = PASSWORD): Promise<void> {

@@ -2,8 +2,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { button } from './steps';
 
-export { button };
-
 export type AnswerName = 'Pass' | 'Fail' | 'N/A';
 
 /** An item of the run or of its record, by its text. */

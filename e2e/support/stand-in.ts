@@ -16,8 +16,6 @@ import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fas
 import { type FaultRule, FaultSwitch } from './faults';
 import { createTestDatabase } from './test-database';
 
-export type { Fault, FaultRule } from './faults';
-
 export const PASSWORD = 'sample-password';
 
 export const FIXED_USERS = {

@@ -11,8 +11,9 @@ import { restore } from './backup/restore';
 import { type Database, openDatabase } from './database/database';
 import { FIRST_STAMP } from './database/stamps';
 import { serveDemo } from './demo/demo';
+import { OperatorError } from './operator-error';
 import { serve } from './serve';
-import { OperatorError, publicUrlOf, readSettings } from './settings';
+import { publicUrlOf, readSettings } from './settings';
 
 async function printFromDatabase(
   work: (database: Database, publicUrl: string) => Promise<string>
@@ -54,7 +55,7 @@ const program = new Command('campus-safety')
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(async () => void (await serve(readSettings())));
+  .action(() => serve(readSettings()));
 
 program
   .command('demo')

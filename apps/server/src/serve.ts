@@ -3,26 +3,16 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { createSetUpLink } from './accounts/links';
 import { buildApp } from './app';
-import { type Database, openDatabase } from './database/database';
+import { openDatabase } from './database/database';
 import { sweepExpired } from './database/sweep';
 import { keepHeapSmall } from './heap';
 import { HOUR_MS } from './limits';
-import { OperatorError, publicUrlOf, type Settings } from './settings';
+import { OperatorError } from './operator-error';
+import { publicUrlOf, type Settings } from './settings';
 import { WEB_BUILD } from './web-build';
 
 const STOP_SIGNALS = ['SIGTERM', 'SIGINT'] as const;
 const STOP_GRACE_MS = 10_000;
-
-export interface ServeOptions {
-  /** The folder of the web build. */
-  webRoot?: string;
-}
-
-export interface RunningServer {
-  url: string;
-  database: Database;
-  stop(): Promise<void>;
-}
 
 async function listen(app: FastifyInstance, { host, port }: Settings): Promise<number> {
   await app.ready();
@@ -39,16 +29,13 @@ async function listen(app: FastifyInstance, { host, port }: Settings): Promise<n
   }
 }
 
-export async function serve(
-  settings: Settings,
-  { webRoot = WEB_BUILD }: ServeOptions = {}
-): Promise<RunningServer> {
+export async function serve(settings: Settings): Promise<void> {
   keepHeapSmall();
   const database = await openDatabase(settings);
   const { publicUrl, mail, trustProxy, requestsPerMinute, logLevel } = settings;
   const app = await buildApp({
     database,
-    webRoot,
+    webRoot: WEB_BUILD,
     publicUrl,
     mail,
     trustProxy,
@@ -78,7 +65,6 @@ export async function serve(
       const link = await createSetUpLink(database.sql, { publicUrl: url });
       console.log(`Set up your institution with this link, which works once:\n${link}`);
     }
-    return { url, database, stop };
   } catch (error) {
     await stop();
     throw error;

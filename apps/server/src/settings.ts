@@ -2,9 +2,7 @@
 import { isIP } from 'node:net';
 import path from 'node:path';
 import * as z from 'zod';
-
-/** Something the operator can put right. Its message is the one line that they are shown. */
-export class OperatorError extends Error {}
+import { OperatorError } from './operator-error';
 
 export interface Settings {
   port: number;

@@ -25,7 +25,7 @@ export function audienceOf(change: Change): Audience | null {
   return null;
 }
 
-export const isInAudience = (actor: Actor, audience: Audience | null): boolean =>
+const isInAudience = (actor: Actor, audience: Audience | null): boolean =>
   audience === null || audience.user_id === actor.id || (audience.managers && isManager(actor));
 
 /** A record of the actor's institution as they may see it, or null if they may not. */

@@ -8,7 +8,7 @@ export * from './record-set';
 export * from './refusal';
 export * from './resources';
 export { decideNow, decideWrite } from './rules/decide';
-export type { Decision, Query, Steps, WriteContext } from './rules/ledger';
+export type { Decision, Query } from './rules/ledger';
 export { nextTaskId } from './rules/series';
 export * from './schedule';
 export * from './schemas/assets';

@@ -68,10 +68,10 @@ export function useTemplateOptions(alsoId?: string | null): Option[] {
   return useMemo(
     () =>
       byName(templates.all().filter(({ id, archived }) => !archived || id === alsoId)).map(
-        ({ id, name, items }) => ({
+        ({ id, name, items, archived }) => ({
           value: id,
           label: name,
-          description: countOf(items.length, 'item'),
+          description: archived ? 'Archived' : countOf(items.length, 'item'),
         })
       ),
     [templates, alsoId]

@@ -1,7 +1,7 @@
 // The steps of adding photos: the camera, or the library in its place, then scaling and keeping.
 import { useEffect, useRef, useState } from 'react';
 import { pickFromLibrary, requestCamera, toScaledJpeg } from '@/services/capture.service';
-import { useKeepPhoto } from './usePhotos';
+import { keepPhoto } from '@/services/photos.service';
 
 const UNREADABLE = 'That file could not be read as a photo. Choose a JPEG or PNG picture.';
 const NOT_KEPT = 'The photo could not be saved on this device. Free some space and try again.';
@@ -17,7 +17,6 @@ export interface PhotoCapture {
 
 /** `room` is how many more photos may be added. */
 export function usePhotoCapture(room: number, onAdded: (photoIds: string[]) => void): PhotoCapture {
-  const keepPhoto = useKeepPhoto();
   const [step, setStep] = useState<PhotoCapture['step']>('idle');
   const [problem, setProblem] = useState<string>();
   const latestOnAdded = useRef(onAdded);

@@ -1,7 +1,7 @@
 // A run's answers. They show at once, and each change is saved as it is made.
-import { holdUnsaved, unsavedResults } from '@/services/unsaved-results';
 import { LIMITS, type Inspection, type ItemResult } from '@campus-safety/domain';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { holdUnsaved, unsavedResults } from '@/services/unsaved-results';
 import { currentTables } from './useRecords';
 import { saveRecord } from './useSave';
 

@@ -1,13 +1,11 @@
 // Writes to the outbox, and shows why when a write is refused.
 import { Refusal, type Change, type Resource } from '@campus-safety/domain';
-import { newId } from '@/lib/new-id';
 import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { newId } from '@/lib/new-id';
 import type { Edit } from '@/services/sync/enqueue';
 import { workspace } from '@/services/workspace.service';
 import { showToast } from '@/store/feedback.store';
-
-export type { Edit };
 
 /** All or nothing. Resolves, once they are on disk, with every record that the edits changed. */
 export const saveEdits = async (edits: readonly Edit[]): Promise<Change[]> =>

@@ -40,3 +40,5 @@ export const formatMoment = (timestamp: string, timeZone: string): string =>
 /** "1 task", "2,400 rooms" */
 export const countOf = (count: number, noun: string, plural: string = `${noun}s`): string =>
   `${count.toLocaleString('en-US')} ${count === 1 ? noun : plural}`;
+
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

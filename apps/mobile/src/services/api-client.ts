@@ -12,7 +12,7 @@ export class NoReply extends Error {
   }
 }
 
-export class SignedOut extends Error {}
+class SignedOut extends Error {}
 
 export interface ApiClientOptions {
   baseUrl(): string;

@@ -1,7 +1,7 @@
 // The browser's IndexedDB, owned by one tab at a time. The newest tab takes it, and from then on
 // an older tab's writes fail, so two tabs can never overwrite each other's outbox.
-import { newId } from '@/lib/new-id';
 import { openDB, unwrap, type DBSchema, type IDBPDatabase } from 'idb';
+import { newId } from '@/lib/new-id';
 
 interface Schema extends DBSchema {
   values: { key: string; value: string };

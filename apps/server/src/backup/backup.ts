@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sqliteFileIn } from '../database/database';
-import { OperatorError } from '../settings';
+import { OperatorError } from '../operator-error';
 import { syncToDisk, withSqlite } from './sqlite-files';
 
 export async function backUp(dataDir: string, target: string): Promise<void> {

@@ -4,7 +4,7 @@ import { chmod, copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { openDatabase, sqliteFileIn } from '../database/database';
 import { FIRST_STAMP } from '../database/stamps';
-import { OperatorError } from '../settings';
+import { OperatorError } from '../operator-error';
 import { endSignIns } from './end-sign-ins';
 import { isInUse, sqliteFilesOf, syncToDisk, withSqlite } from './sqlite-files';
 

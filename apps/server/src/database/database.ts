@@ -2,7 +2,7 @@
 import { EventEmitter } from 'node:events';
 import path from 'node:path';
 import { Kysely } from 'kysely';
-import { OperatorError } from '../settings';
+import { OperatorError } from '../operator-error';
 import type { Engine } from './engine';
 import { GroupCommitter } from './group-commit';
 import type { Journal } from './journal';

@@ -20,7 +20,7 @@ import { recordPhotoUse } from '../photos/uses';
 
 /** Activities that sort after every date. A record can move from the first to the second. */
 export const FOR_HOME = 'home';
-export const LASTING = 'lasting';
+const LASTING = 'lasting';
 
 const CHANGING_COLUMNS = [
   'updated_at',

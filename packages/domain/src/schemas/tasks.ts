@@ -49,7 +49,7 @@ export const taskFields = z
 
 export type TaskFields = z.output<typeof taskFields>;
 
-export const cancelReason = requiredText('Give a reason.', LIMITS.noteLength);
+const cancelReason = requiredText('Give a reason.', LIMITS.noteLength);
 
 export const skipFields = z
   .object(

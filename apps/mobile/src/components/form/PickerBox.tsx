@@ -1,11 +1,9 @@
 // A labelled choice among any number of options, made in a sheet. PickerField binds it to a form.
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import type { View } from 'react-native';
 import { PickerSheet, type PickerSheetProps } from '@/components/ui/PickerSheet';
 import type { FieldFrameProps } from './FieldFrame';
 import { SelectBox } from './SelectBox';
-
-const MOST_NAMED = 3;
 
 export interface PickerBoxOptions extends Pick<PickerSheetProps, 'options' | 'emptyMessage'> {
   placeholder?: string;
@@ -20,12 +18,7 @@ interface Props
 
 export function PickerBox({ options, emptyMessage, value, onSelect, ...box }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const text = useMemo(() => {
-    const chosen = new Set([value].flat());
-    const labels = options.filter(option => chosen.has(option.value)).map(option => option.label);
-    const unnamed = labels.length - MOST_NAMED;
-    return labels.slice(0, MOST_NAMED).join(', ') + (unnamed > 0 ? ` and ${unnamed} more` : '');
-  }, [options, value]);
+  const text = options.find(option => option.value === value)?.label ?? '';
   return (
     <>
       <SelectBox {...box} text={text} onPress={() => setOpen(true)} />

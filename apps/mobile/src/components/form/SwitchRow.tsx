@@ -1,4 +1,4 @@
-// A setting that is on or off. SwitchField binds it to a form.
+// A setting that is on or off.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';

@@ -35,7 +35,6 @@ export interface TextBoxOptions extends Pick<
   | 'editable'
   | 'enterKeyHint'
   | 'numberOfLines'
-  | 'onFocus'
   | 'onSubmitEditing'
 > {
   /** Chooses the keypad, and what the device may fill in or correct. */

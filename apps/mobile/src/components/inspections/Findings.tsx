@@ -1,5 +1,4 @@
 // An inspection's answers, notes, photos and issues, to be read and not changed.
-import { byItem } from '@/hooks/useRunResults';
 import { ANSWERS, type Inspection, type ItemResult } from '@campus-safety/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { useTable } from '@/hooks/useRecords';
+import { byItem } from '@/hooks/useRunResults';
 import { sortedBy } from '@/lib/natural-order';
 import { spacing } from '@/theme/tokens';
 import { ANSWER_LABELS } from './run-labels';

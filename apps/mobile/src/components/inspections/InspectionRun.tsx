@@ -29,7 +29,7 @@ import { noteError } from '@/lib/note-error';
 import { roomForText } from '@/theme/large-text';
 import { sizes, spacing } from '@/theme/tokens';
 import { answeredLabel } from './run-labels';
-import { confirmDiscard, confirmFailsWithoutNote } from './run-questions';
+import { confirmDiscardDraft, confirmFailsWithoutNote } from './run-questions';
 import { RunItem, type Prompt } from './RunItem';
 
 const hasWork = ({ answer, note, photo_ids }: ItemResult): boolean =>
@@ -84,7 +84,7 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
   });
 
   const [discard] = useAction(async () => {
-    if (!(await confirmDiscard())) return;
+    if (!(await confirmDiscardDraft())) return;
     goBack();
     await deleteRecord('inspections', run.id);
   });

@@ -10,7 +10,7 @@ export const confirmFailsWithoutNote = (count: number): Promise<boolean> =>
     cancelLabel: 'Add a note',
   });
 
-export const confirmDiscard = (): Promise<boolean> =>
+export const confirmDiscardDraft = (): Promise<boolean> =>
   confirm({
     title: 'Discard this draft?',
     message: 'Its answers, notes and photos are deleted. Any issue that you raised stays.',

@@ -32,7 +32,6 @@ export function InventoryFilterSheet({ filters, onApply, onClose }: Props): Reac
 
   return (
     <FilterSheet
-      visible
       groups={[{ key: 'hazards', label: 'Hazard class', options: hazards }]}
       value={filters}
       defaults={{ ...filters, roomId: null, hazards: NO_FILTERS.hazards }}

@@ -1,6 +1,7 @@
 // The words and colours of containers.
 import { HAZARD_CLASSES, type ExpiryFlag, type Quantity } from '@campus-safety/domain';
 import type { Option } from '@/components/ui/options';
+import { capitalised } from '@/lib/format';
 import type { Labels } from '@/lib/labels';
 
 export const EXPIRY_LABELS = {
@@ -11,8 +12,7 @@ export const EXPIRY_LABELS = {
 /** Never grouped, so that it reads back as it is written. */
 export const quantityLabel = ({ amount, unit }: Quantity): string => `${amount} ${unit}`;
 
-export const hazardLabel = (hazard: string): string =>
-  hazard.charAt(0).toUpperCase() + hazard.slice(1);
+export const hazardLabel = capitalised;
 
 /** The usual classes, and then any others that are in use. */
 export const hazardOptions = (inUse: Iterable<string>): Option[] =>

@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
-import { matchingOptions } from '@/components/ui/options';
+import { matchingOptions, MOST_WITHOUT_SEARCH } from '@/components/ui/options';
 import { Row } from '@/components/ui/Row';
 import { RowCard } from '@/components/ui/RowCard';
 import { SearchPill } from '@/components/ui/SearchPill';
@@ -23,8 +23,6 @@ import { goBack } from '@/lib/navigation';
 import { spacing } from '@/theme/tokens';
 import { PlaceRejection } from './Holders';
 import { useDeletePlace } from './useDeletePlace';
-
-const MOST_WITHOUT_SEARCH = 7;
 
 export function BuildingScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

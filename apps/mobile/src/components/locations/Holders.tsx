@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { RowItem } from '@/components/ui/RowItem';
 import { Text } from '@/components/ui/Text';
 import { useRejectedItem } from '@/hooks/useSync';
+import { capitalised } from '@/lib/format';
 
 const KINDS: Record<string, { icon: IconName; path: string }> = {
   rooms: { icon: 'grid', path: '/locations/room-form?id=' },
@@ -19,8 +20,6 @@ const KINDS: Record<string, { icon: IconName; path: string }> = {
   tasks: { icon: 'calendar', path: '/tasks/' },
   inspections: { icon: 'clipboard', path: '/inspections/' },
 };
-
-const capitalised = (noun: string): string => noun.charAt(0).toUpperCase() + noun.slice(1);
 
 interface Props {
   holders: readonly Holder[];

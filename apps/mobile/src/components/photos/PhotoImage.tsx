@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { usePhotoUri } from '@/hooks/usePhotos';
+import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { colors, spacing } from '@/theme/tokens';
 
 interface Props {

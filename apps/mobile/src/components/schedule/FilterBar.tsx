@@ -71,16 +71,17 @@ export function FilterBar({ filters, query, onFilter, onSearch }: Props): ReactE
           ))}
         </ChipRow>
       )}
-      <FilterSheet
-        visible={isOpen}
-        groups={GROUPS}
-        value={filters}
-        defaults={startingFilters(user)}
-        onApply={onFilter}
-        onClose={() => setOpen(false)}
-      >
-        {(draft, change) => <PersonAndBuilding draft={draft} change={change} />}
-      </FilterSheet>
+      {isOpen && (
+        <FilterSheet
+          groups={GROUPS}
+          value={filters}
+          defaults={startingFilters(user)}
+          onApply={onFilter}
+          onClose={() => setOpen(false)}
+        >
+          {(draft, change) => <PersonAndBuilding draft={draft} change={change} />}
+        </FilterSheet>
+      )}
     </>
   );
 }

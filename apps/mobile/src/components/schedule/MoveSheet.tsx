@@ -11,14 +11,9 @@ import { useToday } from '@/hooks/useSession';
 import { countOf } from '@/lib/format';
 import { optionsOf, type Labels } from '@/lib/labels';
 import { move, SPREADS, type Move } from '@/lib/schedule/move';
-import {
-  datesInWords,
-  datesOf,
-  REACH_LABELS,
-  REACHES,
-  type Reach,
-} from '@/lib/schedule/plan-change';
+import { datesInWords, datesOf, REACHES, type Reach } from '@/lib/schedule/plan-change';
 import { ChangeSheet, hasRepeats, saveChange, type ChangeProps } from './ChangeSheet';
+import { ReachField } from './ReachField';
 
 const schema = z.object({
   date: field.date('Choose the new date.'),
@@ -68,15 +63,7 @@ export function MoveSheet({ entries, onClose, onDone }: ChangeProps): ReactEleme
           options={optionsOf(SPREAD_LABELS)}
         />
       )}
-      {hasRepeats(entries) && (
-        <ChoiceField
-          control={control}
-          name="reach"
-          label="Applies"
-          hint={HINTS[reach]}
-          options={optionsOf(REACH_LABELS)}
-        />
-      )}
+      {hasRepeats(entries) && <ReachField control={control} hints={HINTS} />}
     </ChangeSheet>
   );
 }

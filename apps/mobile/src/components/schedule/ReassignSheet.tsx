@@ -4,16 +4,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { ChoiceField } from '@/components/form/ChoiceField';
 import { PickerField } from '@/components/form/PickerField';
 import { usePeopleOptions } from '@/hooks/useNames';
 import { useTable } from '@/hooks/useRecords';
 import { useSubmit } from '@/hooks/useSave';
 import { countOf } from '@/lib/format';
-import { optionsOf } from '@/lib/labels';
-import { REACH_LABELS, REACHES, type Reach } from '@/lib/schedule/plan-change';
+import { REACHES, type Reach } from '@/lib/schedule/plan-change';
 import { reassignment } from '@/lib/schedule/reassign';
 import { ChangeSheet, hasRepeats, saveChange, type ChangeProps } from './ChangeSheet';
+import { ReachField } from './ReachField';
 
 const schema = z.object({ assignee_id: taskShape.assignee_id, reach: z.enum(REACHES) });
 
@@ -55,15 +54,7 @@ export function ReassignSheet({ entries, onClose, onDone }: ChangeProps): ReactE
         hint={isTheirs ? `This is already assigned to ${name}.` : undefined}
         options={usePeopleOptions()}
       />
-      {hasRepeats(entries) && (
-        <ChoiceField
-          control={control}
-          name="reach"
-          label="Applies"
-          hint={HINTS[reach]}
-          options={optionsOf(REACH_LABELS)}
-        />
-      )}
+      {hasRepeats(entries) && <ReachField control={control} hints={HINTS} />}
     </ChangeSheet>
   );
 }

@@ -7,23 +7,16 @@ import { PickerField } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useTemplateOptions } from '@/hooks/useNames';
 import { useTable } from '@/hooks/useRecords';
-import { countOf } from '@/lib/format';
 import { optionsOf, TASK_TYPE_LABELS } from '@/lib/labels';
-import { byName } from '@/lib/natural-order';
 import type { TaskForm } from './task-form';
 
 export function WhatFields({ form }: { form: TaskForm }): ReactElement {
   const { control, getValues, setValue } = form;
   const templates = useTable('templates');
   const [type, templateId] = useWatch({ control, name: ['type', 'template_id'] });
-  const options = byName(templates.all())
-    .filter(({ id, archived }) => !archived || id === templateId)
-    .map(({ id, name, items, archived }) => ({
-      value: id,
-      label: name,
-      description: archived ? 'Archived' : countOf(items.length, 'item'),
-    }));
+  const options = useTemplateOptions(templateId as string | null);
   const nameOf = (id: unknown): string => templates.get(id as string | null)?.name ?? '';
   const suggestedTitle = useRef(nameOf(templateId));
   const suggestTitle = (): void => {

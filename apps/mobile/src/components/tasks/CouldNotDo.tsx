@@ -1,6 +1,5 @@
 // "Couldn't do it": one tap for the reason, with an optional note. The task stays due.
 import type { AttemptReason } from '@campus-safety/domain';
-import { newId } from '@/lib/new-id';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextBox } from '@/components/form/TextBox';
@@ -10,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { saveRecord, useAction } from '@/hooks/useSave';
 import { ATTEMPT_REASON_LABELS, optionsOf } from '@/lib/labels';
+import { newId } from '@/lib/new-id';
 import { noteError } from '@/lib/note-error';
 import { roomForText } from '@/theme/large-text';
 import { sizes } from '@/theme/tokens';
@@ -40,32 +40,34 @@ export function CouldNotDo({ taskId, onRecorded }: Props): ReactElement {
         onPress={() => setIsOpen(true)}
         style={styles.gloved}
       />
-      <Sheet visible={isOpen} title="What stopped you?" onClose={() => setIsOpen(false)}>
-        <TextBox
-          label="Note"
-          optional
-          value={note}
-          onChangeText={setNote}
-          error={noteError(note)}
-        />
-        <Text variant="small" color="textSecondary">
-          Tap a reason to save. The task stays due, and your manager sees that you tried.
-        </Text>
-        <TapGuard>
-          <Row gap="md">
-            {REASONS.map(({ value, label, icon }) => (
-              <Button
-                key={value}
-                label={label}
-                icon={icon}
-                variant="secondary"
-                onPress={() => record(value)}
-                style={[styles.gloved, styles.reason]}
-              />
-            ))}
-          </Row>
-        </TapGuard>
-      </Sheet>
+      {isOpen && (
+        <Sheet title="What stopped you?" onClose={() => setIsOpen(false)}>
+          <TextBox
+            label="Note"
+            optional
+            value={note}
+            onChangeText={setNote}
+            error={noteError(note)}
+          />
+          <Text variant="small" color="textSecondary">
+            Tap a reason to save. The task stays due, and your manager sees that you tried.
+          </Text>
+          <TapGuard>
+            <Row gap="md">
+              {REASONS.map(({ value, label, icon }) => (
+                <Button
+                  key={value}
+                  label={label}
+                  icon={icon}
+                  variant="secondary"
+                  onPress={() => record(value)}
+                  style={[styles.gloved, styles.reason]}
+                />
+              ))}
+            </Row>
+          </TapGuard>
+        </Sheet>
+      )}
     </>
   );
 }

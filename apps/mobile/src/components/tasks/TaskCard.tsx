@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Badge } from '@/components/ui/Badge';
 import { RowCard } from '@/components/ui/RowCard';
-import { personLabel } from '@/hooks/useNames';
+import { personLabel, usePlaceLabel } from '@/hooks/useNames';
 import { useRecord, useTable } from '@/hooks/useRecords';
 import { useTimeZone, useToday } from '@/hooks/useSession';
 import { formatDay } from '@/lib/format';
@@ -16,11 +16,9 @@ import {
   TASK_TYPE_LABELS,
 } from '@/lib/labels';
 import { newestFirst } from '@/lib/natural-order';
-import { placeLabel } from '@/lib/places';
 
 interface Props {
   task: Task;
-  hideBuilding?: boolean;
   hideAssignee?: boolean;
   hideDate?: boolean;
   /** When given, the card is a checkbox. */
@@ -36,7 +34,6 @@ interface Props {
 
 export function TaskCard({
   task,
-  hideBuilding,
   hideAssignee,
   hideDate,
   selected,
@@ -46,10 +43,8 @@ export function TaskCard({
   standing = <Standing task={task} />,
 }: Props): ReactElement {
   const today = useToday();
-  const building = useRecord('buildings', task.building_id);
-  const room = useRecord('rooms', task.room_id);
   const person = useRecord('users', task.completed_by ?? task.assignee_id);
-  const place = placeLabel(hideBuilding ? undefined : building, room);
+  const place = usePlaceLabel(task);
   const plan = [
     !hideAssignee && personLabel(person),
     !hideDate && `Due ${formatDay(task.due_date, today)}`,

@@ -8,17 +8,17 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { ListScreen } from '@/components/ui/ListScreen';
-import { optionsFrom } from '@/components/ui/options';
 import { RowCard } from '@/components/ui/RowCard';
 import { useTable } from '@/hooks/useRecords';
 import { saveRecord, useAction } from '@/hooks/useSave';
 import { syncNow } from '@/hooks/useSync';
 import { countOf } from '@/lib/format';
+import { optionsOf } from '@/lib/labels';
 import { byName } from '@/lib/natural-order';
 import { confirm, showToast } from '@/store/feedback.store';
 import { StarterTemplates } from './StarterTemplates';
 
-const SHELVES = optionsFrom({ active: 'Active', archived: 'Archived' });
+const SHELVES = optionsOf({ active: { label: 'Active' }, archived: { label: 'Archived' } });
 
 const create = (): void => router.push('/template-form');
 

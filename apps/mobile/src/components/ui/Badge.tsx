@@ -1,7 +1,7 @@
 // A status in words on a coloured pill.
-import { stylesOf } from '@/theme/styles-of';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { stylesOf } from '@/theme/styles-of';
 import { radii, spacing, tones, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

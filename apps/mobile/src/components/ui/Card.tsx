@@ -1,6 +1,6 @@
 // A white rounded card that stacks its children; a button when it has `onPress`.
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { surfaces } from '@/theme/surfaces';
 import { spacing } from '@/theme/tokens';
 import { Touchable } from './Touchable';
@@ -8,7 +8,6 @@ import { Touchable } from './Touchable';
 interface Props {
   onPress?: () => void;
   accessibilityLabel?: string;
-  onLayout?: ViewProps['onLayout'];
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }

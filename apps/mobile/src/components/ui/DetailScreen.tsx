@@ -11,19 +11,12 @@ interface Props extends ScreenBodyProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
-  onBack?: () => void;
 }
 
-export function DetailScreen({
-  title,
-  subtitle,
-  actions,
-  onBack = goBack,
-  ...body
-}: Props): ReactElement {
+export function DetailScreen({ title, subtitle, actions, ...body }: Props): ReactElement {
   const header = (
     <>
-      <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+      <IconButton icon="chevron-back" label="Back" onPress={goBack} />
       <ScreenTitle title={title} subtitle={subtitle} variant="barTitle" centered />
       <View style={styles.actions}>{actions}</View>
     </>

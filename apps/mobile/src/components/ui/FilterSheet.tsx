@@ -16,8 +16,6 @@ export interface FilterGroup<Filters> {
 }
 
 interface Props<Filters> {
-  visible: boolean;
-  title?: string;
   groups: readonly FilterGroup<Filters>[];
   value: Filters;
   /** What Reset returns to, and what pressing a chosen chip again returns its filter to. */
@@ -28,12 +26,7 @@ interface Props<Filters> {
   children?: (draft: Filters, change: (changes: Partial<Filters>) => void) => ReactNode;
 }
 
-export function FilterSheet<Filters extends object>(props: Props<Filters>): ReactElement | null {
-  return props.visible ? <OpenFilterSheet {...props} /> : null;
-}
-
-function OpenFilterSheet<Filters extends object>({
-  title = 'Filters',
+export function FilterSheet<Filters extends object>({
   groups,
   value,
   defaults,
@@ -60,7 +53,7 @@ function OpenFilterSheet<Filters extends object>({
     </Row>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <Sheet title="Filters" onClose={onClose} footer={footer}>
       {groups.map(({ key, label, options }) => (
         <View key={key}>
           <Text variant="link">{label}</Text>

@@ -1,23 +1,20 @@
-// A sheet of options, searchable when there are many. It takes several when `value` is a list.
+// A sheet of options, searchable when there are many.
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
-import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { List } from './List';
-import { matchingOptions, type Option } from './options';
+import { matchingOptions, MOST_WITHOUT_SEARCH, type Option } from './options';
 import { SearchPill } from './SearchPill';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MOST_WITHOUT_SEARCH = 7;
-
 export interface PickerSheetProps {
   title: string;
   options: readonly Option[];
-  value: string | readonly string[] | null | undefined;
-  /** A single choice also closes the sheet. */
+  value: string | null | undefined;
+  /** A choice also closes the sheet. */
   onSelect: (pressed: string) => void;
   onClose: () => void;
   /** What to say when there are no options at all. */
@@ -35,17 +32,16 @@ export function PickerSheet({
   const [query, setQuery] = useState('');
   const settledQuery = useDeferredValue(query);
   const matches = useMemo(() => matchingOptions(options, settledQuery), [options, settledQuery]);
-  const several = Array.isArray(value);
   const isLong = options.length > MOST_WITHOUT_SEARCH;
 
   const renderOption = (option: Option): ReactElement => (
     <OptionRow
       option={option}
-      several={several}
-      checked={several ? value.includes(option.value) : value === option.value}
+
+      checked={value === option.value}
       onPress={() => {
         onSelect(option.value);
-        if (!several) onClose();
+        onClose();
       }}
     />
   );
@@ -54,12 +50,9 @@ export function PickerSheet({
       {isLong ? 'Nothing matches that search.' : emptyMessage}
     </Text>
   );
-  const footer = several && (
-    <Button label={value.length ? `Done (${value.length})` : 'Done'} onPress={onClose} />
-  );
 
   return (
-    <Sheet title={title} onClose={onClose} footer={footer} fill={isLong}>
+    <Sheet title={title} onClose={onClose} fill={isLong}>
       {isLong ? (
         <>
           <View style={styles.search}>
@@ -88,24 +81,20 @@ export function PickerSheet({
 
 interface OptionRowProps {
   option: Option;
-  several: boolean;
   checked: boolean;
   onPress: () => void;
 }
 
-function OptionRow({ option, several, checked, onPress }: OptionRowProps): ReactElement {
-  const [on, off]: [IconName, IconName] = several
-    ? ['checkbox', 'square-outline']
-    : ['radio-button-on', 'radio-button-off'];
+function OptionRow({ option, checked, onPress }: OptionRowProps): ReactElement {
   return (
     <Touchable
-      role={several ? 'checkbox' : 'radio'}
+      role="radio"
       aria-checked={checked}
       onPress={onPress}
       style={[styles.option, checked && styles.checked]}
     >
       <Icon
-        name={checked ? on : off}
+        name={checked ? 'radio-button-on' : 'radio-button-off'}
         size={22}
         color={checked ? colors.primary : colors.textMuted}
       />

@@ -1,7 +1,7 @@
 // Lays its children side by side, and wraps them when they do not fit.
-import { stylesOf } from '@/theme/styles-of';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { stylesOf } from '@/theme/styles-of';
 import { spacing } from '@/theme/tokens';
 
 interface Props extends ViewProps {

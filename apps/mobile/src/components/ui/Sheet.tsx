@@ -1,4 +1,4 @@
-// A panel that rises from the bottom. Its children exist only while it is open.
+// A panel that rises from the bottom. It is open for as long as it is rendered.
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,6 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Props {
-  visible?: boolean;
   title: string;
   onClose: () => void;
   footer?: ReactNode;
@@ -18,11 +17,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Sheet({ visible = true, ...panel }: Props): ReactElement | null {
-  return visible ? <OpenSheet {...panel} /> : null;
-}
-
-function OpenSheet({ title, onClose, footer, fill, children }: Props): ReactElement {
+export function Sheet({ title, onClose, footer, fill, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(RISE));
   useEffect(() => {

@@ -1,7 +1,7 @@
 // Text in one of the theme's type styles.
-import { stylesOf } from '@/theme/styles-of';
 import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { stylesOf } from '@/theme/styles-of';
 import { textSize } from '@/theme/text-scale';
 import { colors, tones, typography, type Tone } from '@/theme/tokens';
 

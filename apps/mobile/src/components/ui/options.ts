@@ -11,10 +11,8 @@ export interface Option<Value extends string = string> {
   tone?: Tone;
 }
 
-/** Options from a table of labels, in the table's order. */
-export function optionsFrom<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
-  return (Object.keys(labels) as Value[]).map(value => ({ value, label: labels[value] }));
-}
+/** A longer list of options gets a search box. */
+export const MOST_WITHOUT_SEARCH = 7;
 
 export function toggled<Value>(values: readonly Value[], value: Value): Value[] {
   return values.includes(value) ? values.filter(each => each !== value) : [...values, value];

@@ -10,7 +10,6 @@ export interface TouchableProps extends AccessibilityProps {
   /** Reads as disabled, yet keeps its focus and reports a press, so the screen can say why. */
   blocked?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   ref?: Ref<View>;
   children: ReactNode;
 }

@@ -5,9 +5,9 @@ import { AppProviders } from '@/components/shell/AppProviders';
 import { PhotoField } from '../PhotoField';
 
 const mockKeepPhoto = jest.fn();
-jest.mock('@/hooks/usePhotos', () => ({
-  useKeepPhoto: () => mockKeepPhoto,
-  usePhotoUri: () => null,
+jest.mock('@/services/photos.service', () => ({
+  keepPhoto: uri => mockKeepPhoto(uri),
+  photoUri: () => new Promise(() => {}),
 }));
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: async () => ({ granted: false }) },

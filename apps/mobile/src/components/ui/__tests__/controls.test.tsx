@@ -1,10 +1,10 @@
 // The shared controls whose behaviour screens rely on.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppProviders } from '@/components/shell/AppProviders';
+import { optionsOf } from '@/lib/labels';
 import { confirm } from '@/store/feedback.store';
 import { Button } from '../Button';
 import { FilterSheet } from '../FilterSheet';
-import { optionsFrom } from '../options';
 import { Sheet } from '../Sheet';
 
 const show = element => render(element, { wrapper: AppProviders });
@@ -40,13 +40,20 @@ test('a question over a sheet is shown once, and one that it replaces counts as 
 test('filters change only on Apply, and Reset returns to the defaults', () => {
   const onApply = jest.fn();
   const groups = [
-    { key: 'whose', label: 'Whose', options: optionsFrom({ mine: 'Mine', team: 'Team' }) },
-    { key: 'statuses', label: 'Status', options: optionsFrom({ open: 'Open', done: 'Done' }) },
+    {
+      key: 'whose',
+      label: 'Whose',
+      options: optionsOf({ mine: { label: 'Mine' }, team: { label: 'Team' } }),
+    },
+    {
+      key: 'statuses',
+      label: 'Status',
+      options: optionsOf({ open: { label: 'Open' }, done: { label: 'Done' } }),
+    },
   ];
   const defaults = { whose: 'mine', statuses: [] };
   show(
     <FilterSheet
-      visible
       groups={groups}
       value={{ whose: 'mine', statuses: ['open'] }}
       defaults={defaults}

@@ -1,9 +1,7 @@
-// Photos, whether they wait on this device or are on the server.
+// A photo's address, whether it waits on this device or is on the server.
 import { useEffect, useState } from 'react';
-import { keepPhoto, photoUri } from '@/services/photos.service';
+import { photoUri } from '@/services/photos.service';
 import { useConnection } from './useSync';
-
-export const useKeepPhoto = (): ((jpegUri: string) => Promise<string>) => keepPhoto;
 
 /** Undefined while it loads, and null when it can't be had. It is tried again on reconnecting. */
 export function usePhotoUri(id: string): string | null | undefined {
