@@ -56,6 +56,21 @@ test('a draft is changed or deleted by its inspector alone', () => {
   expect(campus.delete('inspections', run, campus.ana)).toHaveProperty('deleted_at');
 });
 
+test('a task is open again once its last draft is discarded', () => {
+  const [own, managers] = [begin(), campus.add('inspections', { task_id: task.id })];
+  campus.delete('inspections', own, campus.ana);
+  expect(campus.story(task)).toEqual(['01-04 Ana in_progress']);
+  campus.delete('inspections', managers);
+  expect(campus.story(task)).toEqual(['01-04 Ana open']);
+});
+
+test('discarding a draft leaves a task that someone else has done', () => {
+  const run = begin();
+  campus.submit(task, campus.manager);
+  campus.delete('inspections', run, campus.ana);
+  expect(campus.story(task)).toEqual(['01-04 Ana done', '01-11 Ana open']);
+});
+
 test('a submitted inspection can be sent again, but never changes', () => {
   const run = campus.submit(task);
   expect(save(run, { ...run, template_name: 'Other' })).toEqual(run);

@@ -20,7 +20,7 @@ export const assetRules: Rules<'assets'> = {
     };
     ledger.put('assets', { ...origin, ...fields });
   },
-  *checkDelete(ledger, existing) {
+  *beforeDelete(ledger, existing) {
     if (!mayDeleteAsset(ledger.actor, existing)) {
       throw forbidden('Only a manager or the person who added an asset can delete it.');
     }

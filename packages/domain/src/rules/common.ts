@@ -20,7 +20,7 @@ import type { Ledger, Steps } from './ledger';
 export interface Rules<R extends Resource> {
   upsert: (ledger: Ledger, existing: Records[R] | undefined) => Steps<void>;
   /** Throws if the record may not go. Without it, the resource's records are never deleted. */
-  checkDelete?: (ledger: Ledger, existing: Records[R]) => Steps<void>;
+  beforeDelete?: (ledger: Ledger, existing: Records[R]) => Steps<void>;
 }
 
 /** The fields after a write: those sent, over those stored, over the defaults. */

@@ -59,8 +59,8 @@ function* apply<R extends Resource>(ledger: Ledger, resource: R): Steps<void> {
   }
   if (op === 'upsert' || !stored) return yield* rules.upsert(ledger, stored);
 
-  if (!rules.checkDelete) throw forbidden(`Every ${noun} stays on record, and can’t be deleted.`);
-  yield* rules.checkDelete(ledger, stored);
+  if (!rules.beforeDelete) throw forbidden(`Every ${noun} stays on record, and can’t be deleted.`);
+  yield* rules.beforeDelete(ledger, stored);
   ledger.put(resource, { id, updated_at: ledger.now, deleted_at: ledger.now });
 }
 

@@ -86,6 +86,14 @@ function* submit(ledger: Ledger, draft: Inspection, task: Task | undefined): Ste
   else if (task) ledger.put('tasks', task);
 }
 
+/** A task that nobody is working on any more is not in progress. */
+function* reopenIfLastDraft(ledger: Ledger, draft: Inspection): Steps<void> {
+  const task = draft.task_id === null ? undefined : yield* ledger.get('tasks', draft.task_id);
+  if (task?.status !== 'in_progress') return;
+  const drafts = yield* ledger.find('inspections', 'task_id', task.id, 2);
+  if (drafts.every(({ id }) => id === draft.id)) ledger.put('tasks', { ...task, status: 'open' });
+}
+
 function requireInspector(ledger: Ledger, inspection: Inspection): void {
   if (inspection.inspector_id !== ledger.actor.id) {
     throw forbidden('Only the person who began an inspection can change it.');
@@ -110,8 +118,9 @@ export const inspectionRules: Rules<'inspections'> = {
     ledger.put('inspections', draft);
     if (task?.status === 'open') ledger.put('tasks', { ...task, status: 'in_progress' });
   },
-  *checkDelete(ledger, existing) {
+  *beforeDelete(ledger, existing) {
     requireInspector(ledger, existing);
     if (existing.submitted_at) throw conflict(SUBMITTED_IS_FINAL);
+    yield* reopenIfLastDraft(ledger, existing);
   },
 };

@@ -11,7 +11,7 @@ export const buildingRules: Rules<'buildings'> = {
     const fields = readFields(ledger, buildingFields, existing);
     ledger.put('buildings', { ...(existing ?? ledger.stamp()), ...fields });
   },
-  *checkDelete(ledger) {
+  *beforeDelete(ledger) {
     requireManager(ledger, 'delete a building');
     yield* refuseIfHeld(ledger, 'building_id', ['rooms', ...PLACED]);
   },
@@ -27,7 +27,7 @@ export const roomRules: Rules<'rooms'> = {
     yield* checkLink(ledger, 'buildings', 'building_id', fields, existing);
     ledger.put('rooms', { ...(existing ?? ledger.stamp()), ...fields });
   },
-  *checkDelete(ledger) {
+  *beforeDelete(ledger) {
     requireManager(ledger, 'delete a room');
     yield* refuseIfHeld(ledger, 'room_id', ['containers', ...PLACED]);
   },

@@ -8,7 +8,7 @@ export const templateRules: Rules<'templates'> = {
     const fields = readFields(ledger, templateFields, existing);
     ledger.put('templates', { ...(existing ?? ledger.stamp()), ...fields });
   },
-  *checkDelete(ledger) {
+  *beforeDelete(ledger) {
     requireManager(ledger, 'delete a template');
     yield* refuseIfHeld(ledger, 'template_id', ['tasks', 'inspections']);
   },
