@@ -12,6 +12,7 @@ import {
   field,
   pick,
   pickDate,
+  picker,
   shown,
   shownExactly,
 } from './support/steps';
@@ -177,6 +178,25 @@ test('an incident in the future is refused, and the report is kept until it is p
         immediate_actions: 'Neutralised it',
       },
     ]);
+});
+
+test('an incident’s time is the campus’s, on a device in another zone too', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.addBuilding();
+  const page = await deviceOf(server.technician, {
+    path: '/incident-form',
+    timezoneId: 'Asia/Kathmandu',
+  });
+  await choose(page, 'Spill');
+  await pickDate(page, 'Occurred at: date', '2026-06-01');
+  const [time] = /\d+:\d\d\s[AP]M/.exec(await picker(page, 'Occurred at: time').innerText());
+  await pick(page, 'Building', 'Science Hall');
+  await field(page, 'Description').fill('A flask broke');
+  await button(page, 'Save incident').click();
+  await expect(shownExactly(page, `Jun 1, 2026, ${time}`)).toBeVisible();
 });
 
 test('acceptance check 11: closing an incident takes a review note', async ({

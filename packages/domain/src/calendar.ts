@@ -55,6 +55,30 @@ export function startOfDay(date: string, timeZone: string): string {
   return new Date(midnightUtc + within * QUARTER_HOUR_MS).toISOString();
 }
 
+export interface ClockTime {
+  hours: number;
+  minutes: number;
+}
+
+/** The time that a clock in `timeZone` shows at a moment. */
+export function clockIn(moment: string | number, timeZone: string): ClockTime {
+  const options = { timeZone, hour: 'numeric', minute: 'numeric', hourCycle: 'h23' } as const;
+  const text = new Intl.DateTimeFormat('en-US', options).format(new Date(moment));
+  const [hours = 0, minutes = 0] = text.split(':').map(Number);
+  return { hours, minutes };
+}
+
+const msIntoDay = ({ hours, minutes }: ClockTime): number => (hours * 60 + minutes) * 60_000;
+
+/** When a clock in `timeZone` shows this date and time. A time that it skips gives one near it. */
+export function momentAt(date: string, time: ClockTime, timeZone: string): string {
+  const wanted = Date.parse(date) + msIntoDay(time);
+  const corrected = (guess: number): number =>
+    guess + wanted - Date.parse(dateIn(guess, timeZone)) - msIntoDay(clockIn(guess, timeZone));
+  // Twice, since the clocks may change between the first guess and the moment.
+  return new Date(corrected(corrected(wanted))).toISOString();
+}
+
 /** The zone's canonical name, or null for an unknown one. iOS refuses some aliases. */
 export function canonicalTimeZone(name: string): string | null {
   try {

@@ -11,6 +11,7 @@ function formatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
 }
 
 const DAY = { month: 'short', day: 'numeric' } as const;
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 export const formatDateAs = (date: string, options: Intl.DateTimeFormatOptions): string =>
   formatter(options).format(toLocalNoon(date));
@@ -33,9 +34,13 @@ export function formatNearDay(date: string, today: string): string {
 
 /** "Jan 6, 2027, 2:05 PM". The server's stamps are finer than every engine can parse. */
 export const formatMoment = (timestamp: string, timeZone: string): string =>
-  formatter({ ...DAY, year: 'numeric', hour: 'numeric', minute: '2-digit', timeZone }).format(
+  formatter({ ...DAY, year: 'numeric', ...TIME, timeZone }).format(
     new Date(`${timestamp.slice(0, 19)}Z`)
   );
+
+/** "2:05 PM" */
+export const formatTime = (timestamp: string, timeZone: string): string =>
+  formatter({ ...TIME, timeZone }).format(new Date(timestamp));
 
 /** "1 task", "2,400 rooms" */
 export const countOf = (count: number, noun: string, plural: string = `${noun}s`): string =>

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
-import { canonicalTimeZone, dateIn, startOfDay } from '..';
+import { canonicalTimeZone, clockIn, dateIn, momentAt, startOfDay } from '..';
 
 const STEPS = [
   ['2027-01-31', 'monthly', '2027-02-28'],
@@ -82,6 +82,19 @@ test.each([
   expect(startOfDay(date, zone)).toBe(start);
   expect(dateIn(start, zone)).toBe(date);
   expect(dateIn(Date.parse(start) - 1, zone)).toBe(dateOf(new Date(Date.parse(date) - 1)));
+});
+
+test.each([
+  ['America/Los_Angeles', '2027-01-31', 17, 30, '2027-02-01T01:30'],
+  ['America/Los_Angeles', '2027-03-14', 1, 59, '2027-03-14T09:59'],
+  ['America/Los_Angeles', '2027-03-14', 3, 0, '2027-03-14T10:00'],
+  ['America/Los_Angeles', '2027-11-07', 23, 45, '2027-11-08T07:45'],
+  ['Pacific/Auckland', '2027-04-04', 0, 5, '2027-04-03T11:05'],
+  ['Asia/Kathmandu', '2027-01-01', 0, 0, '2026-12-31T18:15'],
+])('in %s, %s at %i:%i is %s UTC', (zone, date, hours, minutes, utc) => {
+  const moment = `${utc}:00.000Z`;
+  expect(momentAt(date, { hours, minutes }, zone)).toBe(moment);
+  expect(clockIn(moment, zone)).toEqual({ hours, minutes });
 });
 
 test('a zone is known whatever its case, and a made-up one is not', () => {

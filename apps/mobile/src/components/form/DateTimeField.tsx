@@ -1,18 +1,18 @@
-// A form's moment, as an ISO timestamp, picked as a date and a time on the device's clock.
-import { fromLocalDate, toLocalNoon } from '@campus-safety/domain';
-import { format } from 'date-fns/format';
-import { set } from 'date-fns/set';
+// A form's moment, as an ISO timestamp, picked as a date and a time on the campus's clock.
+import { clockIn, dateIn, momentAt, type ClockTime } from '@campus-safety/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Row';
+import { useTimeZone } from '@/hooks/useSession';
+import { formatTime } from '@/lib/format';
 import { roomForText } from '@/theme/large-text';
 import { DateBox } from './DateBox';
 import type { DateLimits } from './DateSheet';
 import type { FieldProps } from './field-props';
 import { FieldFrame } from './FieldFrame';
 import { SelectBox } from './SelectBox';
-import { TimeSheet, type ClockTime } from './TimeSheet';
+import { TimeSheet } from './TimeSheet';
 
 export function DateTimeField<Values extends FieldValues, Output>({
   control,
@@ -26,11 +26,12 @@ export function DateTimeField<Values extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   const [isClockOpen, setClockOpen] = useState(false);
-  const [openedAt] = useState(() => new Date());
-  const moment = value ? new Date(value) : openedAt;
-  const clock = { hours: moment.getHours(), minutes: moment.getMinutes() };
-  const change = (date: string, time: ClockTime): void =>
-    onChange(set(toLocalNoon(date), time).toISOString());
+  const timeZone = useTimeZone();
+  const [openedAt] = useState(() => new Date().toISOString());
+  const moment: string = value ?? openedAt;
+  const day = dateIn(moment, timeZone);
+  const clock = clockIn(moment, timeZone);
+  const change = (date: string, time: ClockTime): void => onChange(momentAt(date, time, timeZone));
 
   return (
     <FieldFrame {...frame} error={fieldState.error?.message}>
@@ -42,7 +43,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
             hideLabel
             min={min}
             max={max}
-            value={value ? fromLocalDate(moment) : null}
+            value={value ? day : null}
             onPick={date => change(date, clock)}
           />
         </View>
@@ -52,7 +53,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
             hideLabel
             icon="time-outline"
             placeholder="Time"
-            text={value ? format(moment, 'h:mm a') : ''}
+            text={value ? formatTime(moment, timeZone) : ''}
             onPress={() => setClockOpen(true)}
           />
         </View>
@@ -61,7 +62,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
         <TimeSheet
           title={frame.label}
           value={clock}
-          onPick={time => change(fromLocalDate(moment), time)}
+          onPick={time => change(day, time)}
           onClose={() => setClockOpen(false)}
         />
       )}

@@ -1,4 +1,5 @@
 // A clock in a sheet, whose hour and minute can also be typed.
+import type { ClockTime } from '@campus-safety/domain';
 import { lazy, Suspense, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -7,11 +8,6 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 
 const TimePicker = lazy(async () => ({ default: (await import('./paper-dates')).TimePicker }));
-
-export interface ClockTime {
-  hours: number;
-  minutes: number;
-}
 
 interface Props {
   title: string;
