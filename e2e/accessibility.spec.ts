@@ -210,6 +210,42 @@ test('axe passes unsent and rejected work', async ({ deviceOf, server, campus })
   await check('Open in another tab', button(page, 'Use it here'));
 });
 
+test('axe passes a first sync that is cut off', async ({ newDevice, server }) => {
+  const page = await newDevice();
+  server.setFault(request => (request.url.startsWith('/sync/') ? 'server-error' : undefined));
+  await page.goto('/app/');
+  await submitSignIn(page, server.technician.user.email);
+  await checking(page, axeViolations)('First sync', button(page, 'Try again'));
+});
+
+test('axe passes the camera, whose photo is attached', async ({ deviceOf, server, campus }) => {
+  await campus.addBuilding();
+  const page = await deviceOf(server.technician, { path: '/issue-form', permissions: ['camera'] });
+  await button(page, 'Add photo').click();
+  await expect(button(page, 'Take photo')).toBeEnabled();
+  await checking(page, axeViolations)('Camera', button(page, 'Take photo'));
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'View photo 1')).toBeVisible();
+});
+
+test('axe passes a screen that failed to draw, which can be tried again', async ({
+  deviceOf,
+  server,
+}) => {
+  const page = await deviceOf(server.technician);
+  await page.addInitScript(() => {
+    const { toLocaleString } = Number.prototype;
+    Object.assign(window, { mend: () => Object.assign(Number.prototype, { toLocaleString }) });
+    Object.assign(Number.prototype, { toLocaleString: undefined });
+  });
+  await page.reload();
+  await expect(shown(page, 'This screen couldn’t open')).toBeVisible();
+  await page.evaluate('void mend()');
+  await checking(page, axeViolations)('Crash', button(page, 'Try again'));
+  await button(page, 'Try again').click();
+  await expect(shown(page, 'Nothing to do today')).toBeVisible();
+});
+
 test('axe passes Home and the Schedule on a desktop', async ({ deviceOf, server, campus }) => {
   await planAWeek(campus);
   await checkScreens(await deviceOf(server.technician, DESKTOP), {
