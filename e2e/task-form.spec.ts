@@ -79,6 +79,23 @@ test('an empty campus is led to a building and a template, and errors sit at the
   expect(await campus.list('tasks')).toEqual([]);
 });
 
+test('an edit previews the repeats as they are planned, and warns before it clears that plan', async ({
+  openSchedule,
+  campus,
+}) => {
+  const { id } = await campus.schedule();
+  const change_repeat = { ahead: 1, due_date: '2027-02-05' };
+  await campus.put('tasks', { id, change_repeat, only_this_time: true });
+  const page = await openSchedule();
+  await card(page, 'Room 204').click();
+  await button(page, 'Edit').click();
+  await expect(page.getByText('Then Fri, Feb 5 · Wed, Feb 10')).toBeVisible();
+
+  await radio(page, 'Monthly').click();
+  await expect(page.getByText('Then Sat, Feb 27 · Sat, Mar 27')).toBeVisible();
+  await expect(page.getByText('clears the dates and people planned')).toBeVisible();
+});
+
 for (const [reach, next] of [
   ['This time only', /Room 204.*Tess Sample.*Projected/s],
   ['From now on', /Room 204.*Ben Sample.*Projected/s],

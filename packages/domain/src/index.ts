@@ -10,6 +10,7 @@ export * from './resources';
 export { decideNow, decideWrite } from './rules/decide';
 export type { Decision, Query } from './rules/ledger';
 export { nextTaskId } from './rules/series';
+export { withPlanEdited } from './rules/task-plan';
 export * from './schedule';
 export * from './schemas/assets';
 export * from './schemas/containers';

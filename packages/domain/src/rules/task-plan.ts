@@ -53,6 +53,18 @@ export function* editedTask(
   onlyThisTime: boolean
 ): Steps<Task> {
   const fields = yield* readTaskFields(ledger, edits, task);
+  const untouched = PLAN_FIELDS.filter(field => !(field in edits));
+  const changed = Object.entries(fields).filter(([key]) => !untouched.includes(key as PlanField));
+  return withPlanEdited(task, Object.fromEntries(changed), onlyThisTime);
+}
+
+/** A task with checked edits, of which a date or an assignee is one only if it is named. */
+export function withPlanEdited(
+  task: Task,
+  edits: Partial<TaskFields>,
+  onlyThisTime: boolean
+): Task {
+  const fields = { ...task, ...edits };
   const remembered = (key: PlanField, usual: string): string | null =>
     fields.repeat === 'none' || fields[key] === usual || (key in edits && !onlyThisTime)
       ? null
@@ -66,8 +78,7 @@ export function* editedTask(
   const waiting = fields.repeat === task.repeat ? changesAhead(task) : [];
   const kept = waiting.filter(older => !made.some(change => replaces(change, older)));
   return {
-    ...withChangesAhead(task, kept),
-    ...fields,
+    ...withChangesAhead(fields, kept),
     planned_date: remembered('due_date', plannedDate(task)),
     usual_assignee_id: remembered('assignee_id', usualAssigneeId(task)),
     past_assignee_ids: pastAssignees(task, fields.assignee_id),

@@ -1,5 +1,12 @@
 // Edits a task. A repeating one's date and assignee change for this time only, or from now on.
-import { isUnfinished, plannedDate, taskFields, type Task } from '@campus-safety/domain';
+import {
+  isUnfinished,
+  changesAhead,
+  comingDates,
+  withPlanEdited,
+  taskFields,
+  type Task,
+} from '@campus-safety/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -9,6 +16,7 @@ import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { saveRecord, useSubmit } from '@/hooks/useSave';
 import { changedFields } from '@/lib/changed-fields';
@@ -41,10 +49,7 @@ function Fields({ task }: { task: Task }): ReactElement {
   const defaultValues: TaskValues = task;
   const form = useForm({ resolver: zodResolver(taskFields), defaultValues });
   const [reach, setReach] = useState<Reach>('onward');
-  const [type, dueDate, repeat] = useWatch({
-    control: form.control,
-    name: ['type', 'due_date', 'repeat'],
-  });
+  const [type, repeat] = useWatch({ control: form.control, name: ['type', 'repeat'] });
   const leave = useLeaveGuard(form.formState.isDirty);
   const repeats = task.repeat !== 'none' && repeat !== 'none';
   const isOnce = repeats && reach === 'once';
@@ -68,9 +73,18 @@ function Fields({ task }: { task: Task }): ReactElement {
       <PlanFields
         form={form}
         assigneeId={task.assignee_id}
-        repeatsFrom={isOnce || dueDate === task.due_date ? plannedDate(task) : undefined}
-        skips={task.skips}
+        datesAfter={(due_date, step) =>
+          comingDates(
+            withPlanEdited(task, { ...changedFields(task, { due_date }), repeat: step }, isOnce)
+          )
+        }
       />
+      {repeat !== task.repeat && changesAhead(task).length > 0 && (
+        <Notice
+          tone="amber"
+          message="Changing how often it repeats clears the dates and people planned for its coming repeats."
+        />
+      )}
       {repeats && (
         <FieldFrame label={REACH_LABEL} hint="Every other change holds from now on.">
           <ChipGroup

@@ -1,5 +1,5 @@
 // Who does a task, when, and how often, with the dates that follow.
-import { repeatDates, skipCovering, type Skip } from '@campus-safety/domain';
+import { repeatDates, type Repeat } from '@campus-safety/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '@/components/form/ChoiceField';
@@ -17,18 +17,17 @@ interface Props {
   form: TaskForm;
   /** The assignee when the form opened, who is offered even if inactive. */
   assigneeId?: string;
-  /** The date that repeats count from, when it isn't the due date. */
-  repeatsFrom?: string;
-  skips?: readonly Skip[];
+  /** The dates that follow, for a series with a plan of its own. */
+  datesAfter?: (dueDate: string, repeat: Repeat) => Iterable<string>;
 }
 
-export function PlanFields({ form, assigneeId, repeatsFrom, skips = [] }: Props): ReactElement {
+export function PlanFields({ form, assigneeId, datesAfter = repeatDates }: Props): ReactElement {
   const { control } = form;
   const today = useToday();
   const [dueDate, repeat = 'none'] = useWatch({ control, name: ['due_date', 'repeat'] });
   const coming: string[] = [];
-  for (const date of repeatDates(repeatsFrom ?? dueDate, repeat)) {
-    if (!skipCovering(skips, date)) coming.push(formatDay(date, today));
+  for (const date of datesAfter(dueDate, repeat)) {
+    coming.push(formatDay(date, today));
     if (coming.length === DATES_PREVIEWED) break;
   }
   return (

@@ -37,7 +37,6 @@ export function PickerSheet({
   const renderOption = (option: Option): ReactElement => (
     <OptionRow
       option={option}
-
       checked={value === option.value}
       onPress={() => {
         onSelect(option.value);
