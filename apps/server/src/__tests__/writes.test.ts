@@ -175,6 +175,20 @@ describe('pushing an outbox', () => {
     expect((await push(manager, building, room)).map(keysOf)).toEqual([['buildings'], ['rooms']]);
   });
 
+  test('each item sees what the one before it did to a record that both read', async () => {
+    const { push, manager, room, issue, put, building } = await openCampus();
+    const spare = await put(manager, 'rooms', { building_id: building.id, name: '205' });
+    const results = await push(
+      manager,
+      item('rooms', room.id, { name: '206' }),
+      item('rooms', room.id, { floor: '2' }),
+      item('rooms', spare.id, {}, 'delete'),
+      item('issues', newId(), issue({ room_id: spare.id }))
+    );
+    expect(results[1].changes[0].record).toMatchObject({ name: '206', floor: '2' });
+    expect(results[3].refusal.fields).toHaveProperty('room_id');
+  });
+
   test('answers with every record that changed, and a repeat with their current versions', async () => {
     const campus = await openCampus();
     const task = await campus.put(campus.manager, 'tasks', campus.task());

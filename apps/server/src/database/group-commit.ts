@@ -23,11 +23,21 @@ interface WaitingWrite {
 async function runApart(write: WaitingWrite, journal: Journal): Promise<Answer> {
   await journal.sql.executeQuery(SAVEPOINT);
   const answer = await write.run(journal).catch(async (error: unknown) => {
+    journal.known.clear();
     await journal.sql.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
     return () => write.fail(error);
   });
   await journal.sql.executeQuery(RELEASE);
   return answer;
+}
+
+/** Lets requests join for as long as they keep arriving. It never waits for one. */
+async function gathered(queue: WaitingWrite[]): Promise<void> {
+  let before: number;
+  do {
+    before = queue.length;
+    await setImmediate();
+  } while (queue.length > before && queue.length < MAX_GROUP);
 }
 
 export class GroupCommitter {
@@ -63,8 +73,7 @@ export class GroupCommitter {
 
   private async drain(institutionId: string, queue: WaitingWrite[]): Promise<void> {
     do {
-      // Lets the requests that have already arrived join the group.
-      await setImmediate();
+      await gathered(queue);
       await this.commit(institutionId, queue.splice(0, MAX_GROUP));
     } while (queue.length > 0);
     this.queues.delete(institutionId);

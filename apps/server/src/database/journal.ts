@@ -1,4 +1,5 @@
 // An institution's records, locked for writing. The lock makes stamps rise in commit order.
+import type { StoredRecord } from '@campus-safety/domain';
 import type { Engine } from './engine';
 import { nextStamp } from './stamps';
 import { statement } from './statement';
@@ -9,6 +10,8 @@ export interface Journal {
   sql: Sql;
   institutionId: string;
   stamp(now: Date): string;
+  /** Records read under this lock, by `recordKey`. A batch's writes share their template and people. */
+  known: Map<string, StoredRecord>;
 }
 
 // An update that changes nothing takes the row's lock on both databases.
@@ -36,6 +39,7 @@ export async function withJournal<Result>(
   const result = await work({
     sql: transaction,
     institutionId,
+    known: new Map(),
     stamp: now => (last = nextStamp(last, now)),
   });
   await saveLastStamp(transaction, { id: institutionId, stamp: last });

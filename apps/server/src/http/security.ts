@@ -1,4 +1,6 @@
 // Security headers, the web app's content policy, and CORS.
+import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
@@ -23,8 +25,8 @@ const CONTENT_POLICY = {
   frameAncestors: [NONE],
 };
 
-export async function addSecurity(app: FastifyInstance, overTls: boolean): Promise<void> {
-  // Helmet is used directly, since its Fastify plugin builds the policy again for every request.
+/** Helmet runs once, since its headers are the same for every answer. */
+function securityHeaders(overTls: boolean): OutgoingHttpHeaders {
   const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: overTls && { includeSubDomains: false },
@@ -33,11 +35,19 @@ export async function addSecurity(app: FastifyInstance, overTls: boolean): Promi
     originAgentCluster: overTls,
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onRequest', (request, reply, done) => {
-    // No cache may hand one user's answers to the next. The web app's files set their own rule.
-    reply.header('cache-control', 'no-store');
-    setHeaders(request.raw, reply.raw, () => done());
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(response.req, response, () => {});
+  return response.getHeaders();
+}
+
+export async function addSecurity(app: FastifyInstance, overTls: boolean): Promise<void> {
+  // No cache may hand one user's answers to the next. The web app's files set their own rule.
+  const headers = { ...securityHeaders(overTls), 'cache-control': 'no-store' };
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
+
   // Any origin is safe: there are no cookies, so a page can send only a token that it was given.
   await app.register(cors, {
     origin: '*',

@@ -11,6 +11,7 @@ import {
   type LookupKey,
   lookupValue,
   photoIdsIn,
+  recordKey,
   viewFor,
 } from '@campus-safety/domain';
 import type { Journal } from '../database/journal';
@@ -90,6 +91,7 @@ export async function storeChanges(
   const stored: Change[] = [];
   for (const { resource, record } of changes) {
     const change = changeOf(resource, { ...record, updated_at: journal.stamp(now) });
+    journal.known.delete(recordKey(resource, record.id));
     const written = await upsertRow(journal.sql, rowOf(journal.institutionId, change));
     if (!written) throw new Error(`Another institution has ${resource}/${record.id}`);
     for (const photo_id of photoIdsIn(record)) {

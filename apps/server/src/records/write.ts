@@ -41,7 +41,7 @@ interface Verdict extends Decision {
 }
 
 async function decide(
-  { sql, institutionId }: Journal,
+  { sql, institutionId, known }: Journal,
   caller: Caller,
   write: Write,
   now: Date
@@ -53,17 +53,23 @@ async function decide(
       throw notFound(`This ${RESOURCE_NOUNS[resource]} was not found.`);
   };
 
+  async function read(
+    query: { resource: Resource; id: string },
+    key: string
+  ): Promise<StoredRecord | undefined> {
+    const [row] = await selectById(sql, query);
+    if (row?.institution_id === institutionId) return parseBody(row);
+    if (row) foreign.add(key);
+    refuseIfForeign(write.entity, write.record_id);
+    return undefined;
+  }
+
   async function answer(query: Query): Promise<StoredRecord[]> {
     if (!('id' in query)) return findRecords(sql, institutionId, query);
-    const [row] = await selectById(sql, query);
-    if (!row) return [];
     const key = recordKey(query.resource, query.id);
-    if (row.institution_id !== institutionId) {
-      foreign.add(key);
-      refuseIfForeign(write.entity, write.record_id);
-      return [];
-    }
-    const record = parseBody(row);
+    const record = known.get(key) ?? (await read(query, key));
+    if (!record) return [];
+    known.set(key, record);
     before.set(key, record);
     return [record];
   }
