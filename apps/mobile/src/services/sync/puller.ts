@@ -4,6 +4,7 @@ import {
   workingSetStart,
   type Resource,
   type User,
+  type WorkingSetAnswer,
   type WorkingSetPart,
 } from '@campus-safety/domain';
 
@@ -19,6 +20,7 @@ export interface FirstSyncProgress {
 export class Puller {
   user: User;
   progress: FirstSyncProgress = { received: 0, total: null };
+  private ahead: { after: string; page: Promise<WorkingSetAnswer> } | undefined;
   private readonly cache: Cache;
   private readonly ports: SyncPorts;
 
@@ -63,8 +65,26 @@ export class Puller {
     return has_more;
   }
 
+  /** The following page travels while this one is stored. */
+  private async pageAfter(part: WorkingSetPart, after: string | null): Promise<WorkingSetAnswer> {
+    const {
+      ahead,
+      ports: { api },
+    } = this;
+    this.ahead = undefined;
+    const answer = await (ahead?.after === after ? ahead.page : api.workingSet(part, after));
+    if (answer.next === null) return answer;
+    const page = api.workingSet(part, answer.next);
+    this.ahead = { after: answer.next, page };
+    // One that fails before its turn is simply asked for again.
+    page.catch(() => {
+      if (this.ahead?.page === page) this.ahead = undefined;
+    });
+    return answer;
+  }
+
   private async pullWorkingSet(part: WorkingSetPart, after: string | null): Promise<void> {
-    const { changes, next, as_of, total } = await this.ports.api.workingSet(part, after);
+    const { changes, next, as_of, total } = await this.pageAfter(part, after);
     const before = after === null ? { received: 0, total: total ?? null } : this.progress;
     this.progress = { ...before, received: before.received + changes.length };
 
