@@ -32,6 +32,9 @@ test('every room of a building is one form, less those already scheduled', async
   await button(page, 'Schedule 3 tasks').click();
 
   await expect(radio(page, 'Wed, Mar 31, 3 tasks')).toBeChecked();
+  await button(page, 'Select').first().click();
+  // The toast would lie over the selection's buttons.
+  expect(await page.getByText('Scheduled 3 tasks.').count()).toBe(0);
   const added = async () => (await campus.list('tasks')).filter(task => task.repeat === 'monthly');
   await expect.poll(added).toHaveLength(3);
   expect(new Set((await added()).flatMap(task => [task.series_id, task.room_id])).size).toBe(6);

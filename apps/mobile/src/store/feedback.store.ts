@@ -14,7 +14,7 @@ export type ToastKind = 'success' | 'error' | 'info';
 
 interface FeedbackState {
   dialog: (Question & { answer: (confirmed: boolean) => void }) | null;
-  toast: { message: string; kind: ToastKind } | null;
+  toast: { message: string; kind: ToastKind; until: number } | null;
   /** The open overlays, lowest first. Feedback is drawn in the top one, or it would be covered. */
   layers: string[];
 }
@@ -37,12 +37,19 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+const TOAST_MS: Record<ToastKind, number> = { success: 4000, info: 5000, error: 8000 };
+
 export function showToast(message: string, kind: ToastKind = 'success'): void {
-  useFeedbackStore.setState({ toast: { message, kind } });
+  useFeedbackStore.setState({ toast: { message, kind, until: Date.now() + TOAST_MS[kind] } });
 }
 
 export function hideToast(): void {
   useFeedbackStore.setState({ toast: null });
+}
+
+/** News of a success gives way as soon as the user goes on, since it may lie over their next button. */
+export function hideSuccessToast(): void {
+  if (useFeedbackStore.getState().toast?.kind === 'success') hideToast();
 }
 
 /** Puts a layer on top, and returns the function that removes it. */

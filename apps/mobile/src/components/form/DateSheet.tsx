@@ -56,6 +56,7 @@ export function DateSheet({ title, value, min, max, onPick, onClose }: Props): R
           <Calendar
             locale="en"
             mode="single"
+            startWeekOnMonday
             date={toDate(value)}
             validRange={{ startDate: toDate(min), endDate: toDate(max) }}
             onChange={({ date }) => date && pick(fromLocalDate(date))}

@@ -8,16 +8,23 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeedbackHost } from '@/components/ui/FeedbackHost';
 import { useAppCache } from '@/hooks/useAppCache';
+import { hideSuccessToast } from '@/store/feedback.store';
 import { paperSettings, paperTheme } from '@/theme/paper';
 import { colors } from '@/theme/tokens';
 import { GestureRoot } from './GestureRoot';
+
+/** Hears of every touch, and takes none. */
+function noteTouch(): boolean {
+  hideSuccessToast();
+  return false;
+}
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   // Nothing waits for the font: each icon appears when it has loaded.
   useFonts(Ionicons.font);
   useAppCache();
   return (
-    <GestureRoot style={styles.root}>
+    <GestureRoot style={styles.root} onStartShouldSetResponderCapture={noteTouch}>
       <SafeAreaProvider>
         <PaperProvider theme={paperTheme} settings={paperSettings}>
           <StatusBar style="dark" />

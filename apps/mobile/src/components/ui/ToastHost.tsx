@@ -8,23 +8,23 @@ import { radii, shadows, sizes, spacing, tones, type Tone } from '@/theme/tokens
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-const LOOKS: Record<ToastKind, { tone: Tone; icon: IconName; milliseconds: number }> = {
-  success: { tone: 'green', icon: 'checkmark-circle', milliseconds: 4000 },
-  info: { tone: 'blue', icon: 'information-circle', milliseconds: 5000 },
-  error: { tone: 'red', icon: 'alert-circle', milliseconds: 8000 },
+const LOOKS: Record<ToastKind, { tone: Tone; icon: IconName }> = {
+  success: { tone: 'green', icon: 'checkmark-circle' },
+  info: { tone: 'blue', icon: 'information-circle' },
+  error: { tone: 'red', icon: 'alert-circle' },
 };
 const BAR_CLEARANCE = 88;
 
 export function ToastHost(): ReactElement {
   const toast = useFeedbackStore(state => state.toast);
   const { bottom } = useSafeAreaInsets();
-  const { tone, icon, milliseconds } = LOOKS[toast?.kind ?? 'info'];
+  const { tone, icon } = LOOKS[toast?.kind ?? 'info'];
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, milliseconds);
+    const timer = setTimeout(hideToast, toast.until - Date.now());
     return () => clearTimeout(timer);
-  }, [toast, milliseconds]);
+  }, [toast]);
 
   // The region stays mounted: screen readers announce changes only in one that already exists.
   return (
