@@ -11,8 +11,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { useTable } from '@/hooks/useRecords';
-import { byItem } from '@/hooks/useRunResults';
 import { sortedBy } from '@/lib/natural-order';
+import { byItem } from '@/store/run.store';
 import { spacing } from '@/theme/tokens';
 import { ANSWER_LABELS } from './run-labels';
 

@@ -9,28 +9,28 @@ import {
 import { router } from 'expo-router';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { RejectionNotice } from '@/components/sync/RejectionNotice';
 import { CouldNotDo } from '@/components/tasks/CouldNotDo';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { useFailedLastTime } from '@/hooks/useFailedLastTime';
 import { usePlaceLabel } from '@/hooks/useNames';
 import { useRecord } from '@/hooks/useRecords';
 import { useReveal } from '@/hooks/useReveal';
-import { byItem, useRunResults, type ResultChange } from '@/hooks/useRunResults';
+import { useRunStore } from '@/hooks/useRunResults';
 import { deleteRecord, saveRecord, useAction } from '@/hooks/useSave';
 import { goBack } from '@/lib/navigation';
 import { noteError } from '@/lib/note-error';
+import { byItem, resultsOf, type ResultChange } from '@/store/run.store';
 import { roomForText } from '@/theme/large-text';
 import { sizes, spacing } from '@/theme/tokens';
-import { answeredLabel } from './run-labels';
 import { confirmDiscardDraft, confirmFailsWithoutNote } from './run-questions';
 import { RunItem, type Prompt } from './RunItem';
+import { RunProgress } from './RunProgress';
 
 const hasWork = ({ answer, note, photo_ids }: ItemResult): boolean =>
   answer !== null || !!note || photo_ids.length > 0;
@@ -41,14 +41,20 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
   const task = useRecord('tasks', run.task_id);
   const place = usePlaceLabel(run);
   const failedLastTime = useFailedLastTime(run);
-  const { results, change, failure, saveAgain } = useRunResults(run);
+  const store = useRunStore(run.id);
+  const results = (): ItemResult[] => store.getState().results();
   const { scrollRef, contentRef, register, reveal } = useReveal();
   const [prompt, setPrompt] = useState<Prompt>();
-  const unanswered = unansweredItems(items, results);
-  const resultsByItem = byItem(results);
+  const isComplete = useStore(
+    store,
+    ({ entered }) => unansweredItems(items, resultsOf(run, entered)).length === 0
+  );
+  const stored = byItem(run.results);
 
   // A resumed run opens where it was left.
-  const resumeAt = useRef(results.length > 0 ? unanswered[0]?.id : undefined);
+  const resumeAt = useRef(
+    run.results.length > 0 ? unansweredItems(items, results())[0]?.id : undefined
+  );
   function showWhereLeft(): void {
     if (resumeAt.current) void reveal(resumeAt.current);
     resumeAt.current = undefined;
@@ -56,15 +62,16 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
 
   const onChange = useCallback(
     (itemId: string, fields: ResultChange): void => {
-      const left = unansweredItems(items, change(itemId, fields));
+      store.getState().change(itemId, fields);
       if (!fields.answer) return;
       // A Fail opens its note and its question about an issue, so the run stays with it.
       if (fields.answer === 'fail') return void reveal(itemId);
+      const left = unansweredItems(items, store.getState().results());
       const below = items.slice(items.findIndex(item => item.id === itemId));
       const next = left.find(item => below.includes(item)) ?? left[0];
       if (next) void reveal(next.id, itemId);
     },
-    [items, change, reveal]
+    [items, store, reveal]
   );
 
   function ask(itemId: string, wants: Prompt['wants']): void {
@@ -73,14 +80,19 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
   }
 
   const [submit, isSubmitting] = useAction(async () => {
-    if (unanswered[0]) return ask(unanswered[0].id, 'answer');
-    const overlong = results.find(result => noteError(result.note ?? ''));
+    const given = results();
+    const [missing] = unansweredItems(items, given);
+    if (missing) return ask(missing.id, 'answer');
+    const overlong = given.find(result => noteError(result.note ?? ''));
     if (overlong) return ask(overlong.item_id, 'note');
-    const bare = results.filter(result => result.answer === 'fail' && !result.note?.trim());
+    const bare = given.filter(result => result.answer === 'fail' && !result.note?.trim());
     if (bare[0] && !(await confirmFailsWithoutNote(bare.length))) {
       return ask(bare[0].item_id, 'note');
     }
-    await saveRecord('inspections', run.id, { results, submitted_at: new Date().toISOString() });
+    await saveRecord('inspections', run.id, {
+      results: given,
+      submitted_at: new Date().toISOString(),
+    });
   });
 
   const [discard] = useAction(async () => {
@@ -91,7 +103,7 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
 
   async function leaveUndone(): Promise<void> {
     router.replace(`/tasks/${run.task_id}`);
-    if (!results.some(hasWork)) await deleteRecord('inspections', run.id);
+    if (!results().some(hasWork)) await deleteRecord('inspections', run.id);
   }
 
   return (
@@ -100,33 +112,13 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
       subtitle={labelOf({ resource: 'inspections', record: run })}
       actions={<IconButton icon="trash-outline" label="Discard draft" onPress={() => discard()} />}
       scrollRef={scrollRef}
-      toolbar={
-        <>
-          <View style={styles.progress}>
-            <View style={styles.bar}>
-              <ProgressBar
-                label="Items answered"
-                value={items.length - unanswered.length}
-                total={items.length}
-              />
-            </View>
-            <Text variant="captionStrong" color="textSecondary">
-              {answeredLabel(items, results)}
-            </Text>
-          </View>
-          {!!failure && (
-            <Notice tone="red" title="Your last change isn’t saved" message={failure}>
-              <Button label="Try again" compact onPress={saveAgain} />
-            </Notice>
-          )}
-        </>
-      }
+      toolbar={<RunProgress run={run} store={store} />}
       footer={
         <Row>
           {task && isUnfinished(task) && <CouldNotDo taskId={task.id} onRecorded={leaveUndone} />}
           <Button
             label="Submit"
-            blocked={unanswered.length > 0}
+            blocked={!isComplete}
             loading={isSubmitting}
             onPress={() => submit()}
             style={styles.submit}
@@ -149,7 +141,8 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
             runId={run.id}
             item={item}
             number={index + 1}
-            result={resultsByItem.get(item.id)}
+            store={store}
+            stored={stored.get(item.id)}
             lastFailure={failedLastTime.get(item.id)}
             prompt={prompt?.itemId === item.id ? prompt : undefined}
             onChange={onChange}
@@ -162,8 +155,6 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  bar: { flex: 1 },
   items: { gap: spacing.md },
   submit: { minHeight: sizes.field, flexGrow: 1, flexBasis: roomForText(150) },
 });

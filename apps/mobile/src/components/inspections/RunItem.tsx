@@ -3,14 +3,15 @@ import type { ItemResult, TemplateItem } from '@campus-safety/domain';
 import equal from 'fast-deep-equal';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
 import { TextBox } from '@/components/form/TextBox';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { blankResult, type ResultChange } from '@/hooks/useRunResults';
 import { noteError } from '@/lib/note-error';
+import { blankResult, type ResultChange, type RunStore } from '@/store/run.store';
 import { roomForText } from '@/theme/large-text';
 import { surfaces } from '@/theme/surfaces';
 import { colors, spacing } from '@/theme/tokens';
@@ -27,7 +28,8 @@ interface Props {
   runId: string;
   item: TemplateItem;
   number: number;
-  result: ItemResult | undefined;
+  store: RunStore;
+  stored: ItemResult | undefined;
   lastFailure: ItemResult | undefined;
   prompt: Prompt | undefined;
   onChange: (itemId: string, change: ResultChange) => void;
@@ -35,7 +37,9 @@ interface Props {
 }
 
 function Item({ runId, item, number, lastFailure, prompt, ...props }: Props): ReactElement {
-  const { result = blankResult(item.id), onChange, register } = props;
+  const { store, stored, onChange, register } = props;
+  const result =
+    useStore(store, ({ entered }) => entered.get(item.id)) ?? stored ?? blankResult(item.id);
   const [isNoteOpened, setNoteOpened] = useState(false);
   const firstAnswer = useRef<View>(null);
   const noteInput = useRef<TextInput>(null);
