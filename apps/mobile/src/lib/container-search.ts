@@ -16,10 +16,10 @@ export interface Found {
 }
 
 /** Fuse is too slow on a phone for every name, so it ranks only this many likely ones. */
-const MOST_FUZZY_CANDIDATES = 100;
+const MOST_FUZZY_CANDIDATES = 40;
 /** Fuse takes longer patterns in several passes. */
 const LONGEST_FUZZY_QUERY = 32;
-const FUZZY = { keys: ['text'], threshold: 0.34, ignoreLocation: true };
+const FUZZY = { threshold: 0.34, ignoreLocation: true };
 
 function termsOf(
   containers: readonly Container[],
@@ -66,7 +66,11 @@ function fuzzyMatches(terms: readonly Term[], typed: string): Term[] {
     .sort((a, b) => b.shared - a.shared || a.term.text.length - b.term.text.length)
     .slice(0, MOST_FUZZY_CANDIDATES)
     .map(({ term }) => term);
-  return new Fuse(likeliest, FUZZY).search(query).map(({ item }) => item);
+  const fuse = new Fuse(
+    likeliest.map(({ text }) => text),
+    FUZZY
+  );
+  return fuse.search(query).flatMap(({ refIndex }) => likeliest[refIndex] ?? []);
 }
 
 /** The query as all or part of a CAS number, or null. Bare digits are given their dashes. */

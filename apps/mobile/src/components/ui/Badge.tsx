@@ -13,9 +13,17 @@ export interface BadgeProps {
 }
 
 export const Badge = memo(function Badge({ label, tone = 'grey', icon }: BadgeProps): ReactElement {
+  const pill = [styles.pill, fills[tone]];
+  if (!icon)
+    return (
+      <Text variant="badge" tone={tone} style={pill}>
+        {label}
+      </Text>
+    );
   return (
-    <View style={[styles.pill, fills[tone]]}>
-      {icon && <Icon name={icon} size={12} color={tones[tone].text} />}
+    <View style={[pill, styles.withIcon]}>
+      {' '}
+      <Icon name={icon} size={12} color={tones[tone].text} />
       <Text variant="badge" tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -27,14 +35,13 @@ const fills = stylesOf(tones, ({ fill }) => ({ backgroundColor: fill }));
 
 const styles = StyleSheet.create({
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    gap: spacing.xs,
+    overflow: 'hidden',
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radii.md,
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { colors } from '@/theme/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-interface Props {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: string;
@@ -15,6 +15,6 @@ export const Icon = memo(function Icon({
   name,
   size = 20,
   color = colors.textSecondary,
-}: Props): ReactElement {
+}: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={color} />;
 });

@@ -1,6 +1,7 @@
 // A round button that shows only an icon.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { stylesOf } from '@/theme/styles-of';
 import { colors, radii, sizes, tones } from '@/theme/tokens';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
@@ -33,14 +34,14 @@ export function IconButton({
   count = 0,
   disabled,
 }: Props): ReactElement {
-  const { ground, edge, ink } = LOOKS[variant];
+  const { ink } = LOOKS[variant];
   return (
     <View style={disabled && styles.disabled}>
       <Touchable
         aria-label={count ? `${label}, ${count}` : label}
         onPress={onPress}
         disabled={disabled}
-        style={[styles.button, { backgroundColor: ground, borderColor: edge }]}
+        style={[styles.button, grounds[variant]]}
       >
         <Icon name={icon} size={22} color={ink} />
       </Touchable>
@@ -48,6 +49,11 @@ export function IconButton({
     </View>
   );
 }
+
+const grounds = stylesOf(LOOKS, ({ ground, edge }) => ({
+  backgroundColor: ground,
+  borderColor: edge,
+}));
 
 const styles = StyleSheet.create({
   button: {

@@ -1,6 +1,7 @@
 // The app's motif: a filled icon on a rounded square tinted with its colour.
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { stylesOf } from '@/theme/styles-of';
 import { colors, radii, tones, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 
@@ -23,7 +24,7 @@ export const IconTile = memo(function IconTile({
   const palette = tones[tone];
   const shape = { width: size, height: size, borderRadius: round ? radii.pill : size * 0.3 };
   return (
-    <View style={[styles.tile, shape, { backgroundColor: solid ? palette.solid : palette.tint }]}>
+    <View style={[styles.tile, shape, (solid ? solids : tints)[tone]]}>
       <Icon
         name={icon}
         size={Math.round(size * 0.48)}
@@ -32,5 +33,8 @@ export const IconTile = memo(function IconTile({
     </View>
   );
 });
+
+const solids = stylesOf(tones, ({ solid }) => ({ backgroundColor: solid }));
+const tints = stylesOf(tones, ({ tint }) => ({ backgroundColor: tint }));
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
