@@ -31,6 +31,7 @@
       #root [aria-hidden='true']:has([role='main']) {
         visibility: hidden;
       }
+      /* What Touchable.web.tsx draws: a shade over any ground, on hover and press. */
       [data-touchable]:not([aria-disabled='true']) {
         cursor: pointer;
         touch-action: manipulation;

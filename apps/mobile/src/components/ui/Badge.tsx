@@ -22,7 +22,6 @@ export const Badge = memo(function Badge({ label, tone = 'grey', icon }: BadgePr
     );
   return (
     <View style={[pill, styles.withIcon]}>
-      {' '}
       <Icon name={icon} size={12} color={tones[tone].text} />
       <Text variant="badge" tone={tone} style={styles.label}>
         {label}
