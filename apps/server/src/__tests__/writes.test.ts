@@ -79,6 +79,30 @@ describe('records', () => {
     await put(manager, 'buildings', { name: 'Annex', code: 'ANX' });
   });
 
+  test('writes on both sides of failing ones are each stored once, in order', async () => {
+    const { database, institution } = await openCampus();
+    const append = letter =>
+      database.write(institution.id, async ({ sql }) => {
+        const { name } = await sql
+          .updateTable('institutions')
+          .set(row => ({ name: row('name', '||', letter) }))
+          .returning('name')
+          .executeTakeFirstOrThrow();
+        if (letter === '!') throw new Error('Failed');
+        return name.slice(institution.name.length);
+      });
+    const outcomes = await Promise.allSettled([...'ab!c!!d'].map(append));
+    expect(outcomes.map(({ value, reason }) => value ?? reason.message)).toEqual([
+      'a',
+      'ab',
+      'Failed',
+      'abc',
+      'Failed',
+      'Failed',
+      'abcd',
+    ]);
+  });
+
   test('a next task never overwrites another institution’s record', async () => {
     const campus = await openCampus();
     const task = await campus.put(campus.manager, 'tasks', campus.task({ type: 'other' }));

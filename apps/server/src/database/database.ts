@@ -14,7 +14,10 @@ import type { Sql, Tables } from './tables';
 export interface Database extends Engine {
   /** For reads, and for tables that belong to no institution. */
   sql: Sql;
-  /** Runs `work` all or nothing, and resolves once it is on disk. */
+  /**
+   * Runs `work` all or nothing, and resolves once it is on disk. It is undone and run again if
+   * another write in its commit fails, so it must change nothing outside the database.
+   */
   write<Result>(
     institutionId: string,
     work: (journal: Journal) => Promise<Result>

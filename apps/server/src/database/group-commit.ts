@@ -1,15 +1,10 @@
 // Commits an institution's waiting writes together, so that they share one sync to disk.
 import { setImmediate } from 'node:timers/promises';
-import { CompiledQuery } from 'kysely';
 import type { Engine } from './engine';
 import { type Journal, withJournal } from './journal';
 import type { Sql } from './tables';
 
 const MAX_GROUP = 64;
-
-const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
-const RELEASE = CompiledQuery.raw('release savepoint one_write');
-const ROLL_BACK = CompiledQuery.raw('rollback to savepoint one_write');
 
 /** Tells a write's caller the outcome, once the group is committed. */
 type Answer = () => void;
@@ -17,18 +12,6 @@ type Answer = () => void;
 interface WaitingWrite {
   run(journal: Journal): Promise<Answer>;
   fail(error: unknown): void;
-}
-
-/** A write that fails is undone alone. If even that fails the transaction is gone, with the group. */
-async function runApart(write: WaitingWrite, journal: Journal): Promise<Answer> {
-  await journal.sql.executeQuery(SAVEPOINT);
-  const answer = await write.run(journal).catch(async (error: unknown) => {
-    journal.known.clear();
-    await journal.sql.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
-    return () => write.fail(error);
-  });
-  await journal.sql.executeQuery(RELEASE);
-  return answer;
 }
 
 /** Lets requests join for as long as they keep arriving. It never waits for one. */
@@ -80,19 +63,24 @@ export class GroupCommitter {
   }
 
   private async commit(institutionId: string, group: WaitingWrite[]): Promise<void> {
+    if (group.length === 0) return;
     const answers: Answer[] = [];
+    let running: WaitingWrite | undefined;
     try {
       await this.sql.transaction().execute(transaction =>
         withJournal(this.engine, transaction, institutionId, async journal => {
-          for (const write of group) {
-            // A lone write needs no savepoint, inside which a bulk load would slow quadratically.
-            answers.push(await (group.length > 1 ? runApart(write, journal) : write.run(journal)));
-          }
+          for (running of group) answers.push(await running.run(journal));
+          running = undefined;
         })
       );
       answers.forEach(tell => tell());
     } catch (error) {
-      group.forEach(write => write.fail(error));
+      // A commit that failed may yet have been stored, so only a failed write leads to a second try.
+      if (!running || group.length === 1) return group.forEach(write => write.fail(error));
+      // Failures are rare, so starting again around one costs less than a savepoint for every write.
+      await this.commit(institutionId, group.slice(0, answers.length));
+      await this.commit(institutionId, [running]);
+      await this.commit(institutionId, group.slice(answers.length + 1));
     }
   }
 }

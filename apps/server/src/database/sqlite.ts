@@ -66,10 +66,10 @@ export function openSqlite(file: string, onAnnouncement: (institutionId: string)
   // In WAL mode the default skips the sync, and a power cut would lose acknowledged writes.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
-  // Savepoints would otherwise copy every page that they touch to a temporary file.
+  // An upsert would otherwise copy the pages that it touches to a temporary file.
   connection.pragma('temp_store = MEMORY');
   // Index pages are rewritten often, and a longer log copies each back to the file fewer times.
-  connection.pragma('wal_autocheckpoint = 8000');
+  connection.pragma('wal_autocheckpoint = 20000');
   // In KB. The system's file cache holds the rest.
   connection.pragma('cache_size = -6000');
   cacheStatements(connection);

@@ -129,23 +129,31 @@ function applyOnce(
   );
 }
 
+async function applyInOrder(
+  journal: Journal,
+  caller: Caller,
+  writes: IncomingWrite[],
+  now: () => Date
+): Promise<{ decisions: Decision[]; refusal?: Refusal }> {
+  const decisions: Decision[] = [];
+  try {
+    for (const write of writes) decisions.push(await applyOnce(journal, caller, write, now()));
+    return { decisions };
+  } catch (error) {
+    if (error instanceof Refusal) return { decisions, refusal: error };
+    throw error;
+  }
+}
+
 /** Applies writes in order, up to the first refusal, and resolves once they are on disk. */
 export async function writeRecords(
   context: Context,
   caller: Caller,
   writes: IncomingWrite[]
 ): Promise<WriteOutcome> {
-  const decisions: Decision[] = [];
-  const refusal = await context.database.write(caller.institution.id, async journal => {
-    try {
-      for (const write of writes)
-        decisions.push(await applyOnce(journal, caller, write, context.now()));
-      return undefined;
-    } catch (error) {
-      if (error instanceof Refusal) return error;
-      throw error;
-    }
-  });
+  const { decisions, refusal } = await context.database.write(caller.institution.id, journal =>
+    applyInOrder(journal, caller, writes, context.now)
+  );
   for (const { changes } of decisions) await mailCriticalIssues(context, caller, changes);
   const applied = decisions.map(({ changes, unchanged }) =>
     [...changes, ...unchanged].flatMap(change => viewFor(caller.user, change) ?? [])
