@@ -27,6 +27,28 @@ test('a new institution is asked for a building, and bad coordinates lose nothin
     .toMatchObject([{ name: 'Science Hall', code: 'SH', lat: 41.7897, lng: -87.5997 }]);
 });
 
+test('a second building of the same name is saved only after a question', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.addScienceHall();
+  const page = await deviceOf(server.manager, { path: '/locations' });
+  await expect(page.getByRole('button', { name: /Science Hall/ })).toBeVisible();
+  await button(page, 'Add building').click();
+  await page.getByLabel('Name').fill(' science hall ');
+  await page.getByLabel('Code').fill('SH');
+  await button(page, 'Save').click();
+  const question = page.getByRole('dialog', { name: 'Science Hall is already a building' });
+  await button(question, 'Keep editing').click();
+  await expect(page.getByLabel('Code')).toHaveValue('SH');
+  expect(await campus.list('buildings')).toHaveLength(1);
+
+  await button(page, 'Save').click();
+  await button(question, 'Save anyway').click();
+  await expect.poll(() => campus.list('buildings')).toHaveLength(2);
+});
+
 test('rooms pasted from a spreadsheet are previewed, and added once each', async ({
   deviceOf,
   server,

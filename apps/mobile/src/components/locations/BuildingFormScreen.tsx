@@ -9,11 +9,25 @@ import { WithRecord } from '@/components/records/WithRecord';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useTable } from '@/hooks/useRecords';
 import { saveRecord, useNewId, useSubmit } from '@/hooks/useSave';
 import { changedFields } from '@/lib/changed-fields';
-import { showToast } from '@/store/feedback.store';
+import { naturalKey } from '@/lib/natural-order';
+import { confirm, showToast } from '@/store/feedback.store';
 
 const resolver = zodResolver(buildingFields);
+
+/** A question and no rule: a refusal would strand the rooms of a namesake that was added offline. */
+async function mayUseName(name: string, buildings: readonly Building[]): Promise<boolean> {
+  const namesake = buildings.find(other => naturalKey(other.name) === naturalKey(name));
+  if (!namesake) return true;
+  return confirm({
+    title: `${namesake.name} is already a building`,
+    message: 'Two with one name are hard to tell apart in tasks and records.',
+    confirmLabel: 'Save anyway',
+    cancelLabel: 'Keep editing',
+  });
+}
 
 export function BuildingFormScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -28,6 +42,8 @@ export function BuildingFormScreen(): ReactElement {
 function BuildingForm({ building }: { building?: Building }): ReactElement {
   const [opened] = useState(building);
   const newId = useNewId();
+  const id = opened?.id ?? newId;
+  const buildings = useTable('buildings');
   const form = useForm({
     resolver,
     defaultValues: {
@@ -40,7 +56,9 @@ function BuildingForm({ building }: { building?: Building }): ReactElement {
   const { control } = form;
   const leave = useLeaveGuard(form.formState.isDirty);
   const [save, isSaving] = useSubmit(form, async values => {
-    await saveRecord('buildings', opened?.id ?? newId, changedFields(opened, values));
+    const others = buildings.all().filter(other => other.id !== id);
+    if (values.name !== opened?.name && !(await mayUseName(values.name, others))) return;
+    await saveRecord('buildings', id, changedFields(opened, values));
     showToast('Building saved');
     leave(opened ? undefined : () => router.replace(`/locations/${newId}`));
   });
