@@ -1,5 +1,6 @@
 // Setting up, signing in and out, invitations, resets, roles and deactivation.
 import { expect, homeTab, signIn, submitSignIn, test } from './support/fixtures';
+import { startMailServer } from './support/mail-server';
 import { FIXED_USERS, PASSWORD } from './support/stand-in';
 import { button } from './support/steps';
 
@@ -133,6 +134,40 @@ test('without mail, a reset goes through the administrator’s link', async ({
   await expect(homeTab(page)).toBeVisible();
   const withOld = await server.call(null, 'POST', '/auth/sign-in', { email, password: PASSWORD });
   expect(withOld.statusCode).toBe(401);
+});
+
+test.describe('with a mail server', () => {
+  let smtp;
+  test.beforeAll(async () => (smtp = await startMailServer()));
+  test.afterAll(() => smtp.close());
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
+  test.use({ serverOptions: ({}, provide) => provide({ mail: smtp.settings }) });
+
+  test('an invitation and a reset each come as a link that signs the person in', async ({
+    newDevice,
+    deviceOf,
+    server,
+  }) => {
+    const email = 'noor@sample.test';
+    const admin = await deviceOf(server.admin, { path: '/users/invite' });
+    await admin.getByLabel('E-mail').fill(email);
+    await button(admin, 'Send invite').click();
+    await expect(admin.getByText(`The invitation was mailed to ${email}.`)).toBeVisible();
+    const first = await newDevice();
+    await choosePassword(first, smtp.inbox[0].link, PASSWORD);
+    await expect(homeTab(first)).toBeVisible();
+
+    const second = await newDevice();
+    await second.goto('/app/');
+    await button(second, 'Reset it').click();
+    await expect(second.getByRole('heading', { name: 'Reset your password' })).toBeVisible();
+    await second.getByRole('textbox', { name: 'E-mail' }).fill(email);
+    await button(second, 'Send reset link').click();
+    await expect(second.getByText('Check your mail')).toBeVisible();
+    await expect.poll(() => smtp.inbox.map(({ to }) => to)).toEqual([email, email]);
+    await choosePassword(second, smtp.inbox[1].link, 'a new password');
+    await expect(homeTab(second)).toBeVisible();
+  });
 });
 
 test('a deactivated person is signed out, and signs in again once reactivated', async ({

@@ -1,40 +1,14 @@
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { startMailServer } from '../../../../e2e/support/mail-server';
 import { eventually, FIXED_USERS, item, newId, openCampus, tokenOf } from './support/campus';
 
 let smtp;
-afterAll(() => new Promise(resolve => smtp.close(resolve)));
+let inbox;
+afterEach(() => smtp.close());
 
-let inbox = [];
-let refusals = [];
-beforeAll(async () => {
-  smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      const raw = await text(stream);
-      const responseCode = refusals.shift();
-      if (responseCode) return done(Object.assign(new Error('Refused'), { responseCode }));
-      const message = raw.replaceAll('=\r\n', '').replaceAll('=3D', '=');
-      inbox.push({
-        to: envelope.rcptTo.map(({ address }) => address).join(),
-        message,
-        link: /http\S+/.exec(message)[0],
-      });
-      done();
-    },
-  });
-  await new Promise(resolve => smtp.listen(0, '127.0.0.1', resolve));
-});
-
-function openWithMail(firstReplies = []) {
-  inbox = [];
-  refusals = firstReplies;
-  const mail = {
-    smtpUrl: `smtp://127.0.0.1:${smtp.server.address().port}`,
-    from: 'Safety <safety@sample.test>',
-  };
-  return openCampus({ mail, publicUrl: 'https://safety.sample.test' });
+async function openWithMail(refusals) {
+  smtp = await startMailServer(refusals);
+  inbox = smtp.inbox;
+  return openCampus({ mail: smtp.settings, publicUrl: 'https://safety.sample.test' });
 }
 
 const invite = campus =>
