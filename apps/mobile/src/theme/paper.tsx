@@ -8,10 +8,14 @@ import {
   type PaperProvider,
 } from 'react-native-paper';
 import { colors, tones } from './tokens';
+import { typeStyles } from './type-styles';
 
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
-  fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
+  fonts: {
+    ...configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
+    ...typeStyles,
+  },
   colors: {
     ...MD3LightTheme.colors,
     primary: colors.primary,

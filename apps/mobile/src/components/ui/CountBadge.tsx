@@ -1,8 +1,8 @@
 // A small count pinned to the corner of an icon. Its control's name says what is counted.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones, type Tone } from '@/theme/tokens';
-import { Text } from './Text';
+import { StyleSheet } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { spacing, tones, typography, type Tone } from '@/theme/tokens';
 
 interface Props {
   count: number;
@@ -12,11 +12,13 @@ interface Props {
 export function CountBadge({ count, tone = 'red' }: Props): ReactElement | null {
   if (count === 0) return null;
   return (
-    <View aria-hidden style={[styles.badge, { backgroundColor: tones[tone].solid }]}>
-      <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={1.3}>
-        {count > 99 ? '99+' : count}
-      </Text>
-    </View>
+    <Badge
+      aria-hidden
+      maxFontSizeMultiplier={1.3}
+      style={[styles.badge, { backgroundColor: tones[tone].solid }]}
+    >
+      {count > 99 ? '99+' : count}
+    </Badge>
   );
 }
 
@@ -25,12 +27,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -spacing.xs,
     right: -spacing.xs,
-    minWidth: 20,
-    minHeight: 20,
     paddingHorizontal: 5,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
+    fontSize: typography.badge.fontSize,
+    fontWeight: typography.badge.fontWeight,
     pointerEvents: 'none',
   },
 });

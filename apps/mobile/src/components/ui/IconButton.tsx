@@ -1,11 +1,10 @@
 // A round button that shows only an icon.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { stylesOf } from '@/theme/styles-of';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import { colors, radii, sizes, tones } from '@/theme/tokens';
 import { CountBadge } from './CountBadge';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import type { IconName } from './Icon';
 
 const LOOKS = {
   outlined: { ground: colors.card, edge: colors.border, ink: colors.text },
@@ -34,35 +33,32 @@ export function IconButton({
   count = 0,
   disabled,
 }: Props): ReactElement {
-  const { ink } = LOOKS[variant];
+  const { ground, edge, ink } = LOOKS[variant];
   return (
-    <View style={disabled && styles.disabled}>
-      <Touchable
-        aria-label={count ? `${label}, ${count}` : label}
-        onPress={onPress}
+    <View>
+      <PaperIconButton
+        icon={icon}
+        size={22}
+        iconColor={ink}
+        containerColor={ground}
+        accessibilityLabel={count ? `${label}, ${count}` : label}
+        onPress={() => onPress()}
         disabled={disabled}
-        style={[styles.button, grounds[variant]]}
-      >
-        <Icon name={icon} size={22} color={ink} />
-      </Touchable>
+        // It is large enough already, and Paper's margin would reach over its neighbours.
+        hitSlop={0}
+        style={[styles.button, { borderColor: edge }]}
+      />
       <CountBadge count={count} tone="teal" />
     </View>
   );
 }
 
-const grounds = stylesOf(LOOKS, ({ ground, edge }) => ({
-  backgroundColor: ground,
-  borderColor: edge,
-}));
-
 const styles = StyleSheet.create({
   button: {
     width: sizes.touch,
     height: sizes.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
+    margin: 0,
     borderRadius: radii.pill,
     borderWidth: 1,
   },
-  disabled: { opacity: 0.35 },
 });

@@ -1,6 +1,7 @@
 // How much of something is done.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import { colors, radii } from '@/theme/tokens';
 
 interface Props {
@@ -12,31 +13,26 @@ interface Props {
 }
 
 export function ProgressBar({ value, total, label, onTeal }: Props): ReactElement {
-  const percent = total > 0 ? Math.round(Math.min(value / total, 1) * 100) : 0;
+  const share = total > 0 ? Math.min(value / total, 1) : 0;
+  // In a browser Paper's bar takes its parent's whole height, and names no value by itself.
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      aria-valuetext={`${value} of ${total}`}
-      style={[styles.track, onTeal && styles.trackOnTeal]}
-    >
-      <View style={[styles.bar, onTeal && styles.barOnTeal, { width: `${percent}%` }]} />
+    <View style={styles.height}>
+      <PaperProgressBar
+        aria-label={label}
+        aria-valuenow={Math.round(share * 100)}
+        aria-valuetext={`${value} of ${total}`}
+        progress={share}
+        color={onTeal ? colors.accent : colors.primary}
+        style={[styles.height, styles.round, onTeal ? styles.trackOnTeal : styles.track]}
+        fillStyle={styles.round}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    height: 8,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-    overflow: 'hidden',
-  },
+  height: { height: 8 },
+  round: { borderRadius: radii.pill },
+  track: { backgroundColor: colors.border },
   trackOnTeal: { backgroundColor: colors.onPrimaryFill },
-  bar: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.primary },
-  barOnTeal: { backgroundColor: colors.accent },
 });

@@ -1,14 +1,15 @@
 // Text in one of the theme's type styles.
 import type { ReactElement, ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import { customText } from 'react-native-paper';
 import { stylesOf } from '@/theme/styles-of';
-import { textSize } from '@/theme/text-scale';
 import { colors, tones, typography, type Tone } from '@/theme/tokens';
+import { typeStyle, type TypeVariant } from '@/theme/type-styles';
 
-type Variant = keyof typeof typography;
+const PaperText = customText<TypeVariant>();
 
 interface Props extends TextProps {
-  variant?: Variant;
+  variant?: TypeVariant;
   color?: keyof typeof colors;
   /** Colours the text as a status, in place of `color`. */
   tone?: Tone;
@@ -27,38 +28,24 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
+  const mostScale = rest.maxFontSizeMultiplier;
   return (
-    <NativeText
+    <PaperText
+      variant={variant}
       role={heading && 'heading'}
       aria-level={heading}
       {...rest}
       style={[
-        rest.maxFontSizeMultiplier
-          ? sized(typography[variant], rest.maxFontSizeMultiplier)
-          : variants[variant],
+        !!mostScale && typeStyle(typography[variant], mostScale),
         tone ? toneInks[tone] : inks[color],
-        centered ? styles.centered : styles.left,
+        centered && styles.centered,
         style,
       ]}
     />
   );
 }
 
-function sized(
-  { fontSize, lineHeight, fontWeight }: (typeof typography)[Variant],
-  mostScale?: number
-): TextStyle {
-  return {
-    fontSize: textSize(fontSize, mostScale),
-    lineHeight: textSize(lineHeight, mostScale),
-    fontWeight,
-  };
-}
-
-const variants = stylesOf(typography, sized);
 const inks = stylesOf(colors, color => ({ color }));
 const toneInks = stylesOf(tones, ({ text }) => ({ color: text }));
-const styles = StyleSheet.create({
-  left: { textAlign: 'left' },
-  centered: { textAlign: 'center' },
-});
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

@@ -1,10 +1,10 @@
 // Draws the message that `showToast` gave, above the tab bar or footer. Taps pass through it.
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Snackbar } from 'react-native-paper';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { hideToast, useFeedbackStore, type ToastKind } from '@/store/feedback.store';
-import { radii, shadows, sizes, spacing, tones, type Tone } from '@/theme/tokens';
+import { radii, sizes, spacing, tones, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -17,7 +17,6 @@ const BAR_CLEARANCE = 88;
 
 export function ToastHost(): ReactElement {
   const toast = useFeedbackStore(state => state.toast);
-  const { bottom } = useSafeAreaInsets();
   const { tone, icon } = LOOKS[toast?.kind ?? 'info'];
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -28,14 +27,24 @@ export function ToastHost(): ReactElement {
 
   // The region stays mounted: screen readers announce changes only in one that already exists.
   return (
-    <View role="status" style={[styles.region, { bottom: bottom + BAR_CLEARANCE }]}>
+    <View role="status" style={styles.region}>
       {toast && (
-        <View style={[styles.toast, { backgroundColor: tones[tone].fill }]}>
-          <Icon name={icon} size={22} color={tones[tone].text} />
-          <Text variant="link" tone={tone} style={styles.message}>
-            {toast.message}
-          </Text>
-        </View>
+        <Snackbar
+          visible
+          // Its time is kept above, since it moves to another host when a sheet closes.
+          duration={Infinity}
+          onDismiss={hideToast}
+          wrapperStyle={styles.wrapper}
+          contentStyle={styles.content}
+          style={[styles.toast, { backgroundColor: tones[tone].fill }]}
+        >
+          <View style={styles.line}>
+            <Icon name={icon} size={22} color={tones[tone].text} />
+            <Text variant="link" tone={tone} style={styles.message}>
+              {toast.message}
+            </Text>
+          </View>
+        </Snackbar>
       )}
     </View>
   );
@@ -44,20 +53,14 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   region: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    alignItems: 'center',
+    left: spacing.sm,
+    right: spacing.sm,
+    bottom: BAR_CLEARANCE,
     pointerEvents: 'none',
   },
-  toast: {
-    width: '100%',
-    maxWidth: sizes.narrow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: 14,
-    borderRadius: radii.lg,
-    boxShadow: shadows.raised,
-  },
+  wrapper: { position: 'relative', maxWidth: sizes.narrow, alignSelf: 'center' },
+  toast: { borderRadius: radii.lg },
+  content: { pointerEvents: 'none' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   message: { flex: 1 },
 });
