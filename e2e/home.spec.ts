@@ -64,6 +64,25 @@ test('Home shows the user’s open issues and counts expiring containers', async
   await expect(button(page, 'Overview')).toHaveCount(0);
 });
 
+test('a manager’s Home counts the team’s day, and a technician’s doesn’t', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  const first = await campus.schedule({ room: '1' });
+  await campus.schedule({ room: '2' });
+  await campus.schedule({ room: '3', dueIn: -1 });
+  await campus.schedule({ room: '4', dueIn: 1 });
+  const manager = await deviceOf(server.manager);
+  await expect(shown(manager, 'Team: 0 done · 2 due today · 1 overdue')).toBeVisible();
+  await campus.inspect(first);
+  await expect(shown(manager, 'Team: 1 done · 1 due today · 1 overdue')).toBeVisible();
+
+  const technician = await deviceOf(server.technician);
+  await expect(shown(technician, '1 of 3 done')).toBeVisible();
+  await expect(shown(technician, 'Team:')).toHaveCount(0);
+});
+
 test('Home turns over by itself at the campus’s midnight', async ({ deviceOf, server, campus }) => {
   await campus.schedule({ room: '1' });
   await campus.schedule({ room: '2', dueIn: 1 });

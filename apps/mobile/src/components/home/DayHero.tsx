@@ -1,7 +1,9 @@
 // The teal card at the top of Home: how far the day has got, and the way into its next stop.
+import { isManager } from '@campus-safety/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SyncPill } from '@/components/sync/SyncPill';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
@@ -11,7 +13,9 @@ import { usePersonLabel } from '@/hooks/useNames';
 import { useCurrentUser, useToday } from '@/hooks/useSession';
 import { firstStop, type DayRoute } from '@/lib/day-route';
 import { formatDay } from '@/lib/format';
+import { roomForText } from '@/theme/large-text';
 import { colors, radii, spacing } from '@/theme/tokens';
+import { TeamDay } from './TeamDay';
 
 function headline({ done, total }: DayRoute): string {
   if (total === 0) return 'Nothing to do today';
@@ -19,19 +23,24 @@ function headline({ done, total }: DayRoute): string {
 }
 
 export function DayHero({ route }: { route: DayRoute }): ReactElement {
-  const [firstName] = usePersonLabel(useCurrentUser().id).split(/\s/);
+  const user = useCurrentUser();
+  const [firstName] = usePersonLabel(user.id).split(/\s/);
   const today = useToday();
   const [start, isStarting] = useStartStop('push');
   const next = firstStop(route);
   return (
     <View style={styles.hero}>
       <View>
-        <Text variant="label" color="onPrimaryMuted">
-          Hello, {firstName} · {formatDay(today, today)}
-        </Text>
-        <Text variant="display" color="onPrimary">
+        <Row gap="xxs" style={styles.greeting}>
+          <Text variant="label" color="onPrimaryMuted" style={styles.words}>
+            Hello, {firstName} · {formatDay(today, today)}
+          </Text>
+          <SyncPill />
+        </Row>
+        <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.5}>
           {headline(route)}
         </Text>
+        {isManager(user) && <TeamDay />}
       </View>
       {route.total > 0 && (
         <ProgressBar label="The day’s progress" value={route.done} total={route.total} onTeal />
@@ -71,8 +80,11 @@ const styles = StyleSheet.create({
   hero: {
     gap: spacing.md,
     padding: spacing.xl,
+    paddingTop: spacing.sm,
     borderRadius: radii.xl,
     backgroundColor: colors.primary,
   },
+  greeting: { alignItems: 'center', justifyContent: 'space-between' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: roomForText(120) },
   actions: { marginTop: spacing.xs },
 });

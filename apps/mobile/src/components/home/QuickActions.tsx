@@ -46,10 +46,10 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.sm },
   action: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 56,
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,
   },

@@ -18,16 +18,16 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useFailedLastTime } from '@/hooks/useFailedLastTime';
-import { usePlaceLabel } from '@/hooks/useNames';
 import { useRecord } from '@/hooks/useRecords';
 import { useReveal } from '@/hooks/useReveal';
 import { useRunStore } from '@/hooks/useRunResults';
 import { deleteRecord, saveRecord, useAction } from '@/hooks/useSave';
 import { goBack } from '@/lib/navigation';
+import { roomLabel } from '@/lib/places';
 import { noteError } from '@/lib/note-error';
 import { byItem, resultsOf, type ResultChange } from '@/store/run.store';
 import { roomForText } from '@/theme/large-text';
-import { sizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { confirmDiscardDraft, confirmFailsWithoutNote } from './run-questions';
 import { RunItem, type Prompt } from './RunItem';
 import { RunProgress } from './RunProgress';
@@ -39,7 +39,8 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
   // A run's items never change, but each save brings a new copy of them.
   const [items] = useState(run.items);
   const task = useRecord('tasks', run.task_id);
-  const place = usePlaceLabel(run);
+  const building = useRecord('buildings', run.building_id);
+  const room = useRecord('rooms', run.room_id);
   const failedLastTime = useFailedLastTime(run);
   const store = useRunStore(run.id);
   const results = (): ItemResult[] => store.getState().results();
@@ -106,10 +107,16 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
     if (!results().some(hasWork)) await deleteRecord('inspections', run.id);
   }
 
+  const [title = 'Inspection', ...details] = [
+    room && roomLabel(room),
+    building?.name,
+    labelOf({ resource: 'inspections', record: run }),
+  ].filter(Boolean);
+
   return (
     <DetailScreen
-      title={place || 'Inspection'}
-      subtitle={labelOf({ resource: 'inspections', record: run })}
+      title={title}
+      subtitle={details.join(' · ')}
       actions={<IconButton icon="trash-outline" label="Discard draft" onPress={() => discard()} />}
       scrollRef={scrollRef}
       toolbar={<RunProgress run={run} store={store} />}
@@ -121,6 +128,7 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
             blocked={!isComplete}
             loading={isSubmitting}
             onPress={() => submit()}
+            gloved
             style={styles.submit}
           />
         </Row>
@@ -156,5 +164,5 @@ export function InspectionRun({ run }: { run: Inspection }): ReactElement {
 
 const styles = StyleSheet.create({
   items: { gap: spacing.md },
-  submit: { minHeight: sizes.field, flexGrow: 1, flexBasis: roomForText(150) },
+  submit: { flexBasis: roomForText(130), flexGrow: 3 },
 });

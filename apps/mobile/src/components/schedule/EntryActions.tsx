@@ -77,4 +77,4 @@ export function EntryActions({ entries, onDone }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: 6 } });

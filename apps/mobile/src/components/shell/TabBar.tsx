@@ -1,11 +1,12 @@
 // The bar of five tabs, for the `tabBar` of the tabs' layout.
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePreloadedTabs } from '@/hooks/usePreloadedTabs';
+import { roomForText } from '@/theme/large-text';
 import { surfaces } from '@/theme/surfaces';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
@@ -17,8 +18,11 @@ const TABS: { route: string; label: string; icon: IconName; activeIcon: IconName
   { route: 'more', label: 'More', icon: 'grid-outline', activeIcon: 'grid' },
 ];
 
+const EQUAL_TABS_WIDTH = 360;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   usePreloadedTabs(navigation, TABS);
+  const hasRoom = useWindowDimensions().width >= roomForText(EQUAL_TABS_WIDTH);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={[surfaces.column, styles.tabs]}>
@@ -38,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               aria-label={label}
               aria-selected={isActive}
               onPress={open}
-              style={styles.tab}
+              style={[styles.tab, hasRoom && styles.equal]}
             >
               <Icon name={isActive ? activeIcon : icon} size={22} color={colors[ink]} />
               <Text variant="badge" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -56,11 +60,14 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   tabs: { flexDirection: 'row', paddingVertical: spacing.xs },
   tab: {
-    flex: 1,
+    // On a narrow screen a long label takes room from the short ones, rather than being cut off.
+    flexGrow: 1,
+    minWidth: 52,
     minHeight: sizes.field,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
     borderRadius: radii.md,
   },
+  equal: { flexBasis: 0 },
 });

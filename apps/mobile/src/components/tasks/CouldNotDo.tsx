@@ -12,7 +12,6 @@ import { ATTEMPT_REASON_LABELS, optionsOf } from '@/lib/labels';
 import { newId } from '@/lib/new-id';
 import { noteError } from '@/lib/note-error';
 import { roomForText } from '@/theme/large-text';
-import { sizes } from '@/theme/tokens';
 import { TapGuard } from './TapGuard';
 
 const REASONS = optionsOf(ATTEMPT_REASON_LABELS);
@@ -33,13 +32,7 @@ export function CouldNotDo({ taskId, onRecorded }: Props): ReactElement {
   });
   return (
     <>
-      <Button
-        label="Couldn’t do it"
-        variant="secondary"
-        grow
-        onPress={() => setIsOpen(true)}
-        style={styles.gloved}
-      />
+      <Button label="Couldn’t do it" variant="secondary" gloved onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title="What stopped you?" onClose={() => setIsOpen(false)}>
           <TextBox
@@ -61,7 +54,8 @@ export function CouldNotDo({ taskId, onRecorded }: Props): ReactElement {
                   icon={icon}
                   variant="secondary"
                   onPress={() => record(value)}
-                  style={[styles.gloved, styles.reason]}
+                  gloved
+                  style={styles.reason}
                 />
               ))}
             </Row>
@@ -73,6 +67,5 @@ export function CouldNotDo({ taskId, onRecorded }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  gloved: { minHeight: sizes.field },
-  reason: { flexGrow: 1, flexBasis: '40%', minWidth: roomForText(112) },
+  reason: { flexBasis: '40%', minWidth: roomForText(112) },
 });

@@ -2,13 +2,12 @@
 import type { Task } from '@campus-safety/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useDayRoute, useStartStop } from '@/hooks/useDayRoute';
 import { usePlaceLabel } from '@/hooks/useNames';
 import { stopAfter } from '@/lib/day-route';
-import { sizes } from '@/theme/tokens';
 import { TapGuard } from './TapGuard';
 
 export function NextStop({ after }: { after: Task | undefined }): ReactElement {
@@ -34,18 +33,11 @@ export function NextStop({ after }: { after: Task | undefined }): ReactElement {
           icon="arrow-forward"
           loading={isStarting}
           onPress={() => start(next)}
-          style={styles.gloved}
+          gloved
         />
       ) : (
-        <Button
-          label="Go to Home"
-          icon="home"
-          onPress={() => router.dismissTo('/')}
-          style={styles.gloved}
-        />
+        <Button label="Go to Home" icon="home" onPress={() => router.dismissTo('/')} gloved />
       )}
     </TapGuard>
   );
 }
-
-const styles = StyleSheet.create({ gloved: { minHeight: sizes.field } });

@@ -1,13 +1,10 @@
 // What whoever works a task can do with it: start, resume or finish it, or say that they couldn't.
 import { isUnfinished, type Task } from '@campus-safety/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { useStartStop } from '@/hooks/useDayRoute';
 import { saveRecord, useAction } from '@/hooks/useSave';
-import { roomForText } from '@/theme/large-text';
-import { sizes } from '@/theme/tokens';
 import { CouldNotDo } from './CouldNotDo';
 import { TapGuard } from './TapGuard';
 
@@ -32,7 +29,7 @@ export function TaskActions({ task, isBegun }: Props): ReactElement {
           icon="play"
           loading={isStarting}
           onPress={() => start(task)}
-          style={styles.main}
+          gloved
         />
       </Row>
     );
@@ -46,13 +43,9 @@ export function TaskActions({ task, isBegun }: Props): ReactElement {
           icon="checkmark"
           loading={isMarking}
           onPress={() => markDone()}
-          style={styles.main}
+          gloved
         />
       </Row>
     </TapGuard>
   );
 }
-
-const styles = StyleSheet.create({
-  main: { minHeight: sizes.field, flexGrow: 1, flexBasis: roomForText(170) },
-});

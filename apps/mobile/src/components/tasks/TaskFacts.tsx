@@ -64,7 +64,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
       <DetailRow
         icon="location"
         label="Location"
-        value={[place || 'No set place', floor && `Floor ${floor}`].filter(Boolean).join(' · ')}
+        value={lines(place || 'No set place', floor && `Floor ${floor}`)}
       />
       <DetailRow
         icon="calendar"

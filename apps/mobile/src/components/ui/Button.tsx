@@ -32,6 +32,8 @@ export interface ButtonProps {
   /** Looks and reads disabled but still calls `onPress`, so the screen can show what is missing. */
   blocked?: boolean;
   compact?: boolean;
+  /** As large as it can be, for field work. In a Row, a longer label gets more of the width. */
+  gloved?: boolean;
   /** Shares the width of a Row with its neighbours. */
   grow?: boolean;
   accessibilityLabel?: string;
@@ -47,6 +49,7 @@ export function Button({
   disabled,
   blocked,
   compact,
+  gloved,
   grow,
   accessibilityLabel,
   style,
@@ -64,6 +67,7 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
+        gloved && styles.gloved,
         grow && styles.grow,
         { backgroundColor: colors[ground], borderColor: colors[edge] },
         style,
@@ -95,6 +99,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: sizes.touch, minWidth: sizes.touch, gap: 6, paddingHorizontal: spacing.md },
-  grow: { flexGrow: 1, flexBasis: roomForText(112) },
+  gloved: { minHeight: sizes.field, flexGrow: 1, paddingHorizontal: spacing.sm },
+  grow: { flexGrow: 1, flexBasis: roomForText(112), paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

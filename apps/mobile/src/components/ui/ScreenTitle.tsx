@@ -11,6 +11,9 @@ interface Props {
   onTeal?: boolean;
 }
 
+/** A header is pinned, so its words stop growing before they crowd out the screen. */
+const MOST_SCALE = { display: 1.15, title: 1.5, barTitle: 1.5, subtitle: 1.3 };
+
 export function ScreenTitle({ title, subtitle, variant, centered, onTeal }: Props): ReactElement {
   return (
     <View style={styles.title}>
@@ -20,7 +23,7 @@ export function ScreenTitle({ title, subtitle, variant, centered, onTeal }: Prop
         color={onTeal ? 'onPrimary' : 'text'}
         centered={centered}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MOST_SCALE[variant]}
       >
         {title}
       </Text>
@@ -29,7 +32,8 @@ export function ScreenTitle({ title, subtitle, variant, centered, onTeal }: Prop
           variant="caption"
           color={onTeal ? 'onPrimaryMuted' : 'textSecondary'}
           centered={centered}
-          numberOfLines={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MOST_SCALE.subtitle}
         >
           {subtitle}
         </Text>
