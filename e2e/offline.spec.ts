@@ -233,6 +233,19 @@ test('a first sync shows its progress, and goes on after the server is back', as
   await signedIn;
 });
 
+test('a first sync that is cut off after Home says that lists may be short', async ({
+  server,
+  deviceOf,
+}) => {
+  server.setFault(request => (request.url.includes('part=rest') ? 'offline' : undefined));
+  const page = await deviceOf(server.technician);
+  await expect(shown(page, 'lists and counts may be short')).toBeVisible();
+  server.setFault(undefined);
+  await page.reload();
+  await expect(syncPill(page, 'Synced')).toBeVisible();
+  await expect(shown(page, 'lists and counts may be short')).toBeHidden();
+});
+
 const withOwnBuild = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it.
   serverOptions: async ({}, provide) => {

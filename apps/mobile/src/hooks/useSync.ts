@@ -13,6 +13,9 @@ export const useSyncedAt = (): string | null => useRecordsStore(state => state.s
 export const useFirstSync = (): FirstSyncProgress | null =>
   useRecordsStore(state => state.firstSync);
 
+export const useIsFirstSyncUnfinished = (): boolean =>
+  useRecordsStore(state => state.firstSync !== null);
+
 export const useIsStorageFailing = (): boolean => useRecordsStore(state => state.isStorageFailing);
 
 export const useOutbox = (): readonly OutboxItem[] => useRecordsStore(state => state.outbox);

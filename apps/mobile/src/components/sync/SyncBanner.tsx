@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useConnection, useIsStorageFailing } from '@/hooks/useSync';
+import { useConnection, useIsFirstSyncUnfinished, useIsStorageFailing } from '@/hooks/useSync';
 import { surfaces } from '@/theme/surfaces';
 import { spacing, tones, type Tone } from '@/theme/tokens';
 
@@ -12,6 +12,7 @@ const CUT_OFF = {
   offline: 'Offline. Your work is saved on this device.',
   unreachable: 'Can’t reach the server. Your work is saved here.',
 };
+const PARTIAL = 'Some records haven’t downloaded yet, so lists and counts may be short.';
 
 function Strip({ tone, icon, text }: { tone: Tone; icon: IconName; text: string }): ReactElement {
   useAnnouncement(text);
@@ -29,10 +30,15 @@ function Strip({ tone, icon, text }: { tone: Tone; icon: IconName; text: string 
 
 export function SyncBanner(): ReactElement {
   const connection = useConnection();
+  const isPartial = useIsFirstSyncUnfinished();
   return (
     <>
       {connection !== 'online' && (
-        <Strip tone="amber" icon="cloud-offline" text={CUT_OFF[connection]} />
+        <Strip
+          tone="amber"
+          icon="cloud-offline"
+          text={isPartial ? `${CUT_OFF[connection]} ${PARTIAL}` : CUT_OFF[connection]}
+        />
       )}
       {useIsStorageFailing() && (
         <Strip
