@@ -278,6 +278,26 @@ test('a draft is discarded after a question, and the task starts blank', async (
   await expect(shown(page, '0 of 3 answered')).toBeVisible();
 });
 
+test('an issue outlives the draft that it was raised from', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  await campus.schedule();
+  const page = await deviceOf(server.technician);
+  await startNext(page);
+  await answer(page, PATH, 'Fail');
+  await button(page, 'Raise issue').click();
+  await button(page, 'Save issue').click();
+  await button(page, 'Discard draft').click();
+  await button(page, 'Discard').click();
+  await expect.poll(() => campus.list('issues')).toHaveLength(1);
+  await expect.poll(() => campus.list('inspections')).toEqual([]);
+
+  await card(page, PATH).click();
+  await expect(shown(page, 'A draft that was discarded')).toBeVisible();
+});
+
 test('a colleague’s draft can be read and not changed', async ({ deviceOf, server, campus }) => {
   const task = await campus.schedule();
   const results = [{ item_id: 'item-0', answer: 'fail', note: 'Boxes in the way' }];

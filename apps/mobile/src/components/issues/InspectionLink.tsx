@@ -12,14 +12,16 @@ interface Props {
 }
 
 export function InspectionLink({ inspectionId, itemId, onPress }: Props): ReactElement {
-  const [record] = useRecordOnDemand('inspections', inspectionId);
+  const [record, state] = useRecordOnDemand('inspections', inspectionId);
+  const isDiscarded = !record && state === 'loaded';
+  const missing = isDiscarded ? 'A draft that was discarded' : 'Not on this device yet';
   const item = record?.items.find(({ id }) => id === itemId);
   return (
     <DetailRow
       icon="clipboard"
       label="Linked inspection"
-      value={record ? labelOf({ resource: 'inspections', record }) : 'Not on this device yet'}
-      onPress={onPress}
+      value={record ? labelOf({ resource: 'inspections', record }) : missing}
+      onPress={isDiscarded ? undefined : onPress}
     >
       {item && (
         <Text variant="caption" color="textSecondary">
