@@ -93,6 +93,33 @@ test('with notifications denied, a waiting critical issue shows in the app and t
   await expect(page.getByText('This device doesn’t allow notifications')).toBeVisible();
 });
 
+test('the strip stays through a reload and on another device, until it is dismissed or the issue is resolved', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  const { building_id } = await reportCritical(server, campus, 'Gas leak');
+  const desk = await deviceOf(server.manager, { prepare: answering('granted') });
+  await expectDelivered(campus);
+  await desk.reload();
+  await expect(desk.getByRole('alert')).toContainText('Critical issue: Gas leak');
+
+  const phone = await deviceOf(server.manager, { prepare: answering('granted') });
+  await expect(phone.getByRole('alert')).toContainText('Critical issue: Gas leak');
+  expect(await raisedOn(phone)).toEqual([]);
+  await button(phone, 'Dismiss').click();
+  await expect(button(desk, 'Open critical issue')).toBeHidden();
+
+  const fields = { title: 'Flood', severity: 'critical', building_id };
+  const flood = await campus.put('issues', fields, server.technician);
+  await expect(desk.getByRole('alert')).toContainText('Critical issue: Flood');
+  await campus.put('issues', { id: flood.id, status: 'resolved' }, server.technician);
+  await expect(button(desk, 'Open critical issue')).toBeHidden();
+  await expect
+    .poll(() => campus.list('notifications'))
+    .toMatchObject([{ seen_at: expect.any(String) }, { seen_at: expect.any(String) }]);
+});
+
 test('a manager who turned notifications off is not told', async ({ deviceOf, server, campus }) => {
   const page = await deviceOf(server.manager, { path: '/profile', prepare: answering('granted') });
   await expect.poll(() => storedManager(campus)).toMatchObject({ push_token: expect.any(String) });

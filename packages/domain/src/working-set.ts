@@ -23,7 +23,7 @@ export function activityTime({ resource, record }: LiveChange): string | null {
     case 'incidents':
       return record.closed_at;
     case 'notifications':
-      return record.delivered_at;
+      return record.seen_at;
     case 'task_attempts':
     case 'container_events':
     case 'asset_checks':

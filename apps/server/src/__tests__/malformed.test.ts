@@ -32,7 +32,7 @@ const awkward = fc.constantFrom(
 );
 
 const FIELDS =
-  'status skip withdraw_skip change_repeat catch_up stop_repeating only_this_time completed_at cancel_reason submitted_at started_at results items photo_ids at role active phone push_token lat lng cas hazard_classes expiry_date disposal_reason last_checked assignee_id series_id room_id review_note delivered_at note';
+  'status skip withdraw_skip change_repeat catch_up stop_repeating only_this_time completed_at cancel_reason submitted_at started_at results items photo_ids at role active phone push_token lat lng cas hazard_classes expiry_date disposal_reason last_checked assignee_id series_id room_id review_note delivered_at seen_at note';
 const PARAMETERS = 'updated_since since limit status part after id from to room_id series_id';
 
 test('no malformed request to any route gets a 5xx', async () => {

@@ -45,6 +45,7 @@ function* tellManagers(ledger: Ledger, issue: Issue): Steps<void> {
       title: issue.title,
       created_at: ledger.now,
       delivered_at: null,
+      seen_at: null,
     });
   }
 }

@@ -39,10 +39,11 @@ export const userRules: Rules<'users'> = {
 export const notificationRules: Rules<'notifications'> = {
   *upsert(ledger, existing) {
     if (!existing) throw notFound();
-    const { delivered_at } = readFields(ledger, notificationFields, existing);
+    const { delivered_at, seen_at } = readFields(ledger, notificationFields, existing);
     ledger.put('notifications', {
       ...existing,
       delivered_at: existing.delivered_at ?? (delivered_at && ledger.timeOfWork(delivered_at)),
+      seen_at: existing.seen_at ?? (seen_at && ledger.timeOfWork(seen_at)),
     });
   },
 };

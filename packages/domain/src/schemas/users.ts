@@ -32,7 +32,10 @@ export interface User extends Stamped, z.output<typeof userFields> {
 }
 
 export const notificationFields = z.object({
+  /** When a device raised it, which only one does. */
   delivered_at: optional(timestamp('Enter when it was delivered.')),
+  /** When its manager opened or dismissed it. Until then each of their devices shows it. */
+  seen_at: optional(timestamp('Enter when it was seen.')),
 });
 
 /** Tells one manager of one critical issue. */

@@ -1,33 +1,45 @@
 // The strip under the header that names a new critical issue, whatever the device's permissions.
+import type { Notification } from '@campus-safety/domain';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useRecord } from '@/hooks/useRecords';
-import { dismissAlert, usePushStore } from '@/store/push.store';
+import { showFailure } from '@/hooks/useSave';
+import { useCurrentUser } from '@/hooks/useSession';
+import { isWorthTelling, markSeen, unseenBy } from '@/services/push/push.service';
+import { useRecordsStore } from '@/store/records.store';
 import { surfaces } from '@/theme/surfaces';
 import { spacing, tones } from '@/theme/tokens';
 
 export function CriticalIssueBanner(): ReactElement | null {
-  const issueIds = usePushStore(state => state.issueIds);
-  const issueId = issueIds.at(-1);
-  return issueId ? <Alert issueId={issueId} count={issueIds.length} /> : null;
+  const userId = useCurrentUser().id;
+  const waiting = useRecordsStore(
+    useShallow(state => unseenBy(userId, state).filter(each => isWorthTelling(each, state.tables)))
+  );
+  const [newest] = [...waiting].sort((a, b) => b.created_at.localeCompare(a.created_at));
+  return newest ? <Alert notification={newest} count={waiting.length} /> : null;
 }
 
-function Alert({ issueId, count }: { issueId: string; count: number }): ReactElement | null {
+interface AlertProps {
+  notification: Notification;
+  count: number;
+}
+
+function Alert({ notification, count }: AlertProps): ReactElement | null {
+  const { user_id, issue_id, title } = notification;
   const isFocused = useIsFocused();
-  const title = useRecord('issues', issueId)?.title;
-  const heading = count > 1 ? `Critical issue, 1 of ${count}` : 'Critical issue';
-  const message = title ? `${heading}: ${title}` : heading;
+  const message = `Critical issue${count > 1 ? `, 1 of ${count}` : ''}: ${title}`;
   useAnnouncement(isFocused ? message : undefined);
   if (!isFocused) return null;
 
+  const dismiss = (): void => void markSeen(user_id, issue_id).catch(showFailure);
   const open = (): void => {
-    dismissAlert(issueId);
-    router.push(`/issues/${issueId}`);
+    dismiss();
+    router.push(`/issues/${issue_id}`);
   };
   return (
     <View role="alert" style={styles.strip}>
@@ -42,12 +54,7 @@ function Alert({ issueId, count }: { issueId: string; count: number }): ReactEle
           compact
           onPress={open}
         />
-        <IconButton
-          icon="close"
-          label="Dismiss"
-          variant="plain"
-          onPress={() => dismissAlert(issueId)}
-        />
+        <IconButton icon="close" label="Dismiss" variant="plain" onPress={dismiss} />
       </View>
     </View>
   );

@@ -5,9 +5,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useRecord } from '@/hooks/useRecords';
 import { showFailure } from '@/hooks/useSave';
 import { deviceChannel } from '@/services/push/device-channel';
-import { deliverNotifications, registerDevice } from '@/services/push/push.service';
+import { deliverNotifications, markSeen, registerDevice } from '@/services/push/push.service';
 import { useAuthStore } from '@/store/auth.store';
-import { clearAlerts, dismissAlert } from '@/store/push.store';
 import { useRecordsStore } from '@/store/records.store';
 
 export function PushListener(): ReactElement | null {
@@ -23,12 +22,11 @@ function ManagerListener({ userId }: { userId: string }): null {
 
   useEffect(() => {
     if (isWanted) registerDevice(userId).catch(showFailure);
-    return clearAlerts;
   }, [userId, isWanted]);
   useEffect(() => deliverNotifications(userId, showFailure), [userId]);
   useEffect(() => deviceChannel.onOpen(({ issueId }) => router.push(`/issues/${issueId}`)), []);
   useEffect(() => {
-    if (shownIssueId) dismissAlert(shownIssueId);
-  }, [shownIssueId]);
+    if (shownIssueId) markSeen(userId, shownIssueId).catch(showFailure);
+  }, [userId, shownIssueId]);
   return null;
 }

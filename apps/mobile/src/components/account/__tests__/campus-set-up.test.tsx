@@ -42,6 +42,7 @@ const notification = {
   title: issue.title,
   created_at: at,
   delivered_at: null,
+  seen_at: null,
 };
 
 const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
