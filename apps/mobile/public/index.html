@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#0D7377" />
     <meta name="color-scheme" content="light" />
+    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="apple-touch-icon" href="/app/icon.png" />
     <title>Campus Safety</title>
     <style>
       html,

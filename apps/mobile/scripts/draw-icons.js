@@ -1,7 +1,8 @@
-// Draws the app's icon, a shield with a tick, at each size that app.json names.
+// Draws the app's icon, a shield with a tick, at each size that app.json and the web manifest name.
 const { Buffer } = require('node:buffer');
 const path = require('node:path');
 const sharp = require('sharp');
+const { appRoot } = require('./expo-export');
 
 const TEAL = '#0D7377';
 const SHIELD =
@@ -21,15 +22,15 @@ const drawing = ({ ground, corner = 0, scale }) => `
   </svg>`;
 
 const icons = [
-  { file: 'icon.png', size: 1024, ground: TEAL, scale: 1.05 },
-  { file: 'icon-foreground.png', size: 1024, ground: 'none', scale: 0.8 },
-  { file: 'favicon.png', size: 96, ground: TEAL, corner: 220, scale: 1.25 },
+  { file: 'assets/icon.png', size: 1024, ground: TEAL, scale: 1.05 },
+  { file: 'assets/icon-foreground.png', size: 1024, ground: 'none', scale: 0.8 },
+  { file: 'assets/favicon.png', size: 96, ground: TEAL, corner: 220, scale: 1.25 },
+  { file: 'public/icon.png', size: 512, ground: TEAL, scale: 1.05 },
 ];
 
-const assets = path.join(require.resolve('../package.json'), '../assets');
 for (const { file, size, ...look } of icons) {
   sharp(Buffer.from(drawing(look)))
     .resize(size)
     .png({ palette: true })
-    .toFile(path.join(assets, file));
+    .toFile(path.join(appRoot, file));
 }
