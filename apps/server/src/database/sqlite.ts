@@ -7,6 +7,7 @@ import {
   type DatabaseConnection,
   type Driver,
   SqliteAdapter,
+  type SqliteDatabase,
   SqliteDialect,
   type SqliteDialectConfig,
   SqliteDriver,
@@ -45,18 +46,21 @@ class DurableSqliteDialect extends SqliteDialect {
   }
 }
 
-function cacheStatements(connection: Sqlite.Database): void {
-  const prepare = connection.prepare.bind(connection);
+/** Kysely prepares a statement each time that it runs one. */
+function withCachedStatements(connection: Sqlite.Database): SqliteDatabase {
   const cache = new Map<string, Sqlite.Statement>();
-  connection.prepare = ((text: string) => {
-    let prepared = cache.get(text);
-    if (!prepared) {
-      if (cache.size >= MAX_CACHED_STATEMENTS) cache.clear();
-      prepared = prepare(text.replace(/\$\d+/g, '?'));
-      cache.set(text, prepared);
-    }
-    return prepared;
-  }) as typeof connection.prepare;
+  return {
+    close: () => connection.close(),
+    prepare(text) {
+      let prepared = cache.get(text);
+      if (!prepared) {
+        if (cache.size >= MAX_CACHED_STATEMENTS) cache.clear();
+        prepared = connection.prepare(text.replace(/\$\d+/g, '?'));
+        cache.set(text, prepared);
+      }
+      return prepared;
+    },
+  };
 }
 
 export function openSqlite(file: string, onAnnouncement: (institutionId: string) => void): Engine {
@@ -72,10 +76,9 @@ export function openSqlite(file: string, onAnnouncement: (institutionId: string)
   connection.pragma('wal_autocheckpoint = 20000');
   // In KB. The system's file cache holds the rest.
   connection.pragma('cache_size = -6000');
-  cacheStatements(connection);
   return {
     kind: 'sqlite',
-    dialect: new DurableSqliteDialect({ database: connection }),
+    dialect: new DurableSqliteDialect({ database: withCachedStatements(connection) }),
     announce: async (_sql, institutionId) => onAnnouncement(institutionId),
     close: async () => void connection.close(),
   };
