@@ -250,7 +250,7 @@ const withOwnBuild = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it.
   serverOptions: async ({}, provide) => {
     const webRoot = mkdtempSync(path.join(tmpdir(), 'campus-safety-web-'));
-    cpSync(WEB_BUILD, webRoot, { recursive: true, filter: file => !/\.(gz|br)$/.test(file) });
+    cpSync(WEB_BUILD, webRoot, { recursive: true });
     await provide({ webRoot });
     rmSync(webRoot, { recursive: true });
   },

@@ -19,7 +19,6 @@ export async function addWebApp(app: FastifyInstance, folder: string): Promise<v
       await web.register(fastifyStatic, {
         root: path.resolve(folder),
         cacheControl: false,
-        preCompressed: true,
         suppressWarning: true,
         setHeaders: (reply, file) => {
           const lasting = HASHED_NAME.test(path.basename(file));
