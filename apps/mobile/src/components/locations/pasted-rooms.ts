@@ -37,7 +37,7 @@ const tidy = (cell: string): string =>
   cell
     .normalize()
     .replace(/[\u200B\u2060\uFEFF]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/^[ ,;]+|[ ,;]+$/g, '');
 
 const isHeader = ({ cells }: Line): boolean => {

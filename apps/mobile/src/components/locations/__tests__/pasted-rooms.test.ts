@@ -8,6 +8,7 @@ test.each([
   ['Windows line ends and a BOM', '\uFEFF101\t1\r\nLoading dock\tG\r\n'],
   ['blank lines and empty rows', '\n101\t1\n\t\n  \n---\nLoading dock\tG\n\n'],
   ['stray and non-breaking spaces', ' 101\u00A0\t 1\nLoading\u00A0 dock\u200B\tG '],
+  ['control characters', '101\u0000\t1\nLoading\u0007dock\tG\u001A'],
   ['quoted cells', '"101"\t"1"\n "Loading\ndock"\t"G"'],
   ['a header', 'Room number\tFloor\n101\t1\nLoading dock\tG'],
   ['a title over the header', 'Science Hall survey\n\nRoom\tFloor\n101\t1\nLoading dock\tG'],
