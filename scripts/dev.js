@@ -8,7 +8,7 @@ const { node, root } = require('./lib/run');
 ensureDependencies();
 ensureServer();
 
-const { PORT = '8080', PUBLIC_URL = `http://127.0.0.1:${PORT}` } = process.env;
+const address = process.env.PUBLIC_URL ?? `http://127.0.0.1:${process.env.PORT ?? 8080}`;
 const server = spawn(process.execPath, [SERVER_BUNDLE, 'demo'], {
   stdio: ['ignore', 'inherit', 'inherit'],
 });
@@ -16,5 +16,5 @@ process.on('exit', () => server.kill());
 
 node([require.resolve('expo/bin/cli'), 'start', ...process.argv.slice(2)], {
   cwd: path.join(root, 'apps/mobile'),
-  env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: PUBLIC_URL },
+  env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: address },
 });
