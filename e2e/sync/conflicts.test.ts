@@ -76,6 +76,31 @@ test('a finished task stays finished when the signal goes right after the server
   expect(phone.tables.tasks.all().map(each => each.status)).toEqual(['done', 'open']);
 });
 
+test('work on a repeat that only a fast clock foresaw is refused, and holds once that repeat is made', async () => {
+  const { phoneOf, schedule, campus, server } = await startField(at('2027-01-04T15:00:00Z'));
+  const task = await schedule({ type: 'other', template_id: null });
+  const phone = await phoneOf(server.manager);
+  phone.setOnline(false);
+  phone.clockSkewMs = 3 * 24 * 3_600_000;
+  await phone.save('tasks', task.id, { catch_up: true });
+  const [foreseen] = phone.tables.tasks.all().filter(isUnfinished);
+  await phone.save('tasks', foreseen.id, { status: 'done' });
+  await phone.sync();
+
+  expect(await campus.list('tasks')).toMatchObject([{ id: task.id, status: 'open' }]);
+  expect(phone.rejected).toMatchObject([{ record_id: foreseen.id }]);
+
+  await phone.save('tasks', task.id, { status: 'done' });
+  await phone.sync();
+  await phone.engine.retry(phone.rejected[0].id);
+  await phone.sync();
+  expect(await campus.taskStates()).toEqual([
+    '2027-01-04 done',
+    '2027-01-11 done',
+    '2027-01-18 open',
+  ]);
+});
+
 test('the last write to a field wins, and edits to different fields both hold', async () => {
   const { phoneOf, campus, server, room } = await startField();
   const { id } = await campus.put('containers', {

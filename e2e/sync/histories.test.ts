@@ -7,7 +7,8 @@ import { History, steps } from './history';
 import { holdTimers, smallJpeg } from './set-up';
 
 const numRuns = Number(process.env.HISTORIES ?? 60);
-const seed = Number(process.env.SEED ?? 20270106);
+const DEFAULT_SEED = 20270106;
+const seed = Number(process.env.SEED ?? DEFAULT_SEED);
 
 let server;
 let jpeg;
@@ -67,6 +68,13 @@ async function expectSavedWorkStored({ saved, givenUp }, stored) {
   expect(Object.values(stored.notifications)).toHaveLength(critical.length);
 }
 
+/** A device may foresee a task that the server never makes. Work on it is refused, or labelled. */
+function expectNoneReopened({ reopened, givenUp }, { inspections }) {
+  const finishedNothing = ({ itemId, id }) =>
+    givenUp.has(itemId) || inspections[id]?.outcome === 'task_missing';
+  expect(reopened.filter(work => !finishedNothing(work)).map(({ id }) => id)).toEqual([]);
+}
+
 /** Called after every step, with the finished tasks that were seen so far. */
 async function expectSoundSeries(history, finished) {
   const tasks = await history.campus.list('tasks');
@@ -91,8 +99,9 @@ const nothingIsLostOrDoubled = ({ breaksIdempotency }) =>
       await history.heal();
       await expectSoundSeries(history, finished);
       await expectDevicesToMatch(history);
-      await expectSavedWorkStored(history, await serverView(history.devices[0]));
-      expect(history.reopened).toEqual([]);
+      const stored = await serverView(history.devices[0]);
+      await expectSavedWorkStored(history, stored);
+      expectNoneReopened(history, stored);
     } finally {
       await Promise.all(history.devices.map(device => device.kill()));
     }
@@ -112,7 +121,8 @@ test(
 test('the histories find doubled records when idempotency is broken', async () => {
   const outcome = await fc.check(nothingIsLostOrDoubled({ breaksIdempotency: true }), {
     numRuns: 500,
-    seed,
+    // Another seed may first meet another symptom.
+    seed: DEFAULT_SEED,
     endOnFailure: true,
   });
   expect(outcome.failed).toBe(true);

@@ -50,9 +50,10 @@ export class History {
   readonly saved: Saved[] = [];
   /** Items that were shown as rejected, or as waiting for one, and then retried or discarded. */
   readonly givenUp = new Set<string>();
-  readonly reopened: string[] = [];
+  /** Work that finished a task which its device then showed as unfinished. */
+  readonly reopened: Saved[] = [];
   private readonly mishaps = new Map<Device, Mishap[]>();
-  private readonly finishedHere = new Map<Device, Set<string>>();
+  private readonly finishedHere = new Map<Device, Map<string, Saved>>();
   private amount = 1;
 
   private constructor(
@@ -63,7 +64,7 @@ export class History {
   ) {
     for (const device of devices) {
       const mishaps: Mishap[] = [];
-      const finished = new Set<string>();
+      const finished = new Map<string, Saved>();
       this.mishaps.set(device, mishaps);
       this.finishedHere.set(device, finished);
       device.network.mishapFor = () => mishaps.shift();
@@ -72,8 +73,10 @@ export class History {
         if (!device.snapshot.isHomeReady) return;
         // A rejection rightly undoes what the device foresaw.
         if (device.rejected.length > 0) finished.clear();
-        const tasks = [...finished].map(id => device.tables.tasks.get(id));
-        for (const task of tasks) if (task && isUnfinished(task)) this.reopened.push(task.id);
+        for (const [taskId, work] of finished) {
+          const task = device.tables.tasks.get(taskId);
+          if (task && isUnfinished(task)) this.reopened.push(work);
+        }
       };
     }
   }
@@ -146,8 +149,10 @@ export class History {
       this.saved.push({ device, itemId: device.lastId, resource, id, fields });
   }
 
+  /** The work that was saved last finished this task. */
   private noteFinished(device: Device, taskId: string): void {
-    if (device.rejected.length === 0) this.finishedHere.get(device)!.add(taskId);
+    if (device.rejected.length > 0) return;
+    this.finishedHere.get(device)!.set(taskId, this.saved.at(-1)!);
   }
 
   private async submit(device: Device, id: string, hasPhoto: boolean): Promise<void> {
