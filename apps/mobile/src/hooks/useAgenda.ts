@@ -1,5 +1,5 @@
 // The Schedule's sections and counts. Each step is redone only when what it reads changes.
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import {
   countsByDay,
   inOrder,
@@ -30,7 +30,7 @@ export function useAgenda(date: string, filters: Filters, typedQuery: string): A
   const buildings = useTable('buildings');
   const rooms = useTable('rooms');
   const users = useTable('users');
-  const query = useDeferredValue(typedQuery).trim();
+  const query = typedQuery.trim();
   const { personId, buildingId, types, statuses } = filters;
 
   const directory = useMemo(() => ({ buildings, rooms, users }), [buildings, rooms, users]);

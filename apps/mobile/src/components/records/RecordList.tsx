@@ -1,13 +1,5 @@
 // A list of cards that says why it is empty: still loading, filtered out, or nothing added yet.
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ComponentProps,
-  type ReactElement,
-} from 'react';
+import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { LoadingBlocks } from '@/components/ui/LoadingBlocks';
@@ -38,8 +30,6 @@ export function RecordList<Item extends { id: string }>({
   header,
   footer,
 }: Props<Item>): ReactElement {
-  const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
   const [reached, setReached] = useState({ viewKey, rows: ROWS_AT_A_TIME });
   const rows = reached.viewKey === viewKey ? reached.rows : ROWS_AT_A_TIME;
   const data = useMemo(() => items.slice(0, rows), [items, rows]);
@@ -56,7 +46,7 @@ export function RecordList<Item extends { id: string }>({
   );
   return (
     <List
-      ref={list}
+      viewKey={viewKey}
       data={data}
       onEndReached={() => hasMore && setReached({ viewKey, rows: rows + ROWS_AT_A_TIME })}
       onEndReachedThreshold={4}

@@ -1,7 +1,6 @@
 // The Schedule's sections and cards, as one long list.
 import { isUnfinished } from '@campus-safety/domain';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { List } from '@/components/ui/List';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Selection } from '@/hooks/useSelection';
@@ -18,8 +17,7 @@ const UNDATED_TITLES: Partial<Record<string, string>> = { overdue: 'Overdue', la
 type Item = { section: Section; entry?: Entry };
 
 interface Props {
-  /** Names what is listed. When it changes, the list goes back to its top. */
-  view: string;
+  viewKey: string;
   sections: readonly Section[];
   /** For those who may change the plan. */
   selection: Selection | undefined;
@@ -32,14 +30,13 @@ const keyOf = ({ section, entry }: Item): string => entry?.key ?? section.key;
 const typeOf = ({ entry }: Item): string => (entry ? 'entry' : 'section');
 
 export function AgendaList({
-  view,
+  viewKey,
   sections,
   selection,
   hideAssignee,
   header,
   end,
 }: Props): ReactElement {
-  const list = useRef<FlashListRef<Item>>(null);
   const [openKey, setOpenKey] = useState<string>();
   const items = useMemo(
     (): Item[] =>
@@ -49,7 +46,6 @@ export function AgendaList({
       ]),
     [sections]
   );
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
   const opened = openKey && items.find(({ entry }) => entry?.key === openKey)?.entry;
 
   const renderItem = ({ item: { section, entry } }: { item: Item }): ReactElement =>
@@ -68,7 +64,7 @@ export function AgendaList({
   return (
     <>
       <List
-        ref={list}
+        viewKey={viewKey}
         data={items}
         keyExtractor={keyOf}
         getItemType={typeOf}

@@ -74,7 +74,7 @@ export function ScheduleScreen(): ReactElement {
   );
   const list = (
     <AgendaList
-      view={JSON.stringify([date, filters])}
+      viewKey={JSON.stringify([date, filters])}
       sections={agenda.sections}
       selection={manages ? selection : undefined}
       hideAssignee={filters.personId === user.id}

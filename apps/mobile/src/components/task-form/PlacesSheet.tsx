@@ -1,5 +1,5 @@
 // Chooses any number of rooms and buildings. One tap on a building takes every room in it.
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -53,7 +53,7 @@ export function PlacesSheet({ initialIds, scheduled, onDone }: Props): ReactElem
   const [chosen, setChosen] = useState<ReadonlySet<string>>(() => new Set(initialIds));
   const [flipped, setFlipped] = useState<string[]>([]);
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed).trim();
+  const query = typed.trim();
   const all = useMemo(
     () => placeGroups(buildings.all(), id => rooms.where('building_id', id)),
     [buildings, rooms]

@@ -1,15 +1,19 @@
 // A long list with the screen's gutters, pull to refresh and an empty state.
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, type ReactElement, type Ref } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
+import { ListCell } from './ListCell';
 import { PullToRefresh } from './PullToRefresh';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  /** Never from a deferred value or a transition: FlashList crashes if that render is interrupted. */
+  data: readonly Item[];
+  /** Names what is listed. When it changes, the list goes back to its top. */
+  viewKey?: string;
   onRefresh?: () => Promise<unknown>;
   header?: ReactElement | null;
   empty?: ReactElement | null;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
 // FlashList would otherwise hold its place, and a record added at the top would land out of sight.
@@ -24,11 +28,21 @@ function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
 
-export function List<Item>({ onRefresh, header, empty, ...rest }: Props<Item>): ReactElement {
+export function List<Item>({
+  viewKey,
+  onRefresh,
+  header,
+  empty,
+  ...rest
+}: Props<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
   // The rows in sight show first.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <FlashList
+      ref={list}
+      CellRendererComponent={ListCell}
       drawDistance={drawDistance}
       overrideProps={FIRST_ROWS}
       ItemSeparatorComponent={Gap}

@@ -1,5 +1,5 @@
 // A sheet of options, searchable when there are many.
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { Icon } from './Icon';
@@ -30,8 +30,7 @@ export function PickerSheet({
   emptyMessage = 'There is nothing to choose from yet.',
 }: PickerSheetProps): ReactElement {
   const [query, setQuery] = useState('');
-  const settledQuery = useDeferredValue(query);
-  const matches = useMemo(() => matchingOptions(options, settledQuery), [options, settledQuery]);
+  const matches = useMemo(() => matchingOptions(options, query), [options, query]);
   const isLong = options.length > MOST_WITHOUT_SEARCH;
 
   const renderOption = (option: Option): ReactElement => (
