@@ -234,9 +234,10 @@ test('axe passes a screen that failed to draw, which can be tried again', async 
 }) => {
   const page = await deviceOf(server.technician);
   await page.addInitScript(() => {
-    const { toLocaleString } = Number.prototype;
-    Object.assign(window, { mend: () => Object.assign(Number.prototype, { toLocaleString }) });
-    Object.assign(Number.prototype, { toLocaleString: undefined });
+    const { prototype } = Intl.NumberFormat;
+    const format = Object.getOwnPropertyDescriptor(prototype, 'format')!;
+    Object.assign(window, { mend: () => Object.defineProperty(prototype, 'format', format) });
+    Reflect.deleteProperty(prototype, 'format');
   });
   await page.reload();
   await expect(shown(page, 'This screen couldn’t open')).toBeVisible();

@@ -42,8 +42,14 @@ export const formatMoment = (timestamp: string, timeZone: string): string =>
 export const formatTime = (timestamp: string, timeZone: string): string =>
   formatter({ ...TIME, timeZone }).format(new Date(timestamp));
 
+// `toLocaleString` would make a new formatter each time.
+const counts = new Intl.NumberFormat('en-US');
+
+/** "2,400" */
+export const formatCount = (count: number): string => counts.format(count);
+
 /** "1 task", "2,400 rooms" */
 export const countOf = (count: number, noun: string, plural: string = `${noun}s`): string =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? noun : plural}`;
+  `${formatCount(count)} ${count === 1 ? noun : plural}`;
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsLoading } from '@/hooks/useRecords';
 import { useCurrentUser, useToday } from '@/hooks/useSession';
 import { useTableInView } from '@/hooks/useTableInView';
+import { formatCount } from '@/lib/format';
 import { newestFirst } from '@/lib/natural-order';
 import { spacing } from '@/theme/tokens';
 import { QuickActions } from './QuickActions';
@@ -48,14 +49,14 @@ function ExpiryCounts(): ReactElement {
       <StatTile
         icon="hourglass"
         tone="amber"
-        value={counts?.near_expiry.toLocaleString('en-US') ?? '…'}
+        value={counts ? formatCount(counts.near_expiry) : '…'}
         label={`Containers expiring within ${NEAR_EXPIRY_DAYS} days`}
         onPress={() => router.navigate('/inventory?expiry=near_expiry')}
       />
       <StatTile
         icon="flask"
         tone="red"
-        value={counts?.expired.toLocaleString('en-US') ?? '…'}
+        value={counts ? formatCount(counts.expired) : '…'}
         label="Containers expired"
         onPress={() => router.navigate('/inventory?expiry=expired')}
       />

@@ -1,11 +1,12 @@
 // Pass, Fail and N/A, large enough for a gloved thumb.
 import { ANSWERS, type Answer } from '@campus-safety/domain';
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { stylesOf } from '@/theme/styles-of';
 import { colors, radii, sizes, spacing, tones } from '@/theme/tokens';
 import { ANSWER_LABELS } from './run-labels';
 
@@ -19,34 +20,53 @@ interface Props {
 export function AnswerButtons({ value, onAnswer, ref }: Props): ReactElement {
   return (
     <Row>
-      {ANSWERS.map((answer, index) => {
-        const { label, icon, tone } = ANSWER_LABELS[answer];
-        const { solid } = tones[tone];
-        const isChosen = answer === value;
-        return (
-          <Touchable
-            key={answer}
-            ref={index === 0 ? ref : undefined}
-            aria-label={label}
-            // Browsers read the first, and phones the second.
-            aria-pressed={isChosen}
-            accessibilityState={{ selected: isChosen }}
-            onPress={() => onAnswer(answer)}
-            style={[styles.button, isChosen && { backgroundColor: solid, borderColor: solid }]}
-          >
-            <Icon
-              name={isChosen ? icon : `${icon}-outline`}
-              color={isChosen ? colors.onPrimary : solid}
-            />
-            <Text variant="button" color={isChosen ? 'onPrimary' : 'text'}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {ANSWERS.map((answer, index) => (
+        <AnswerButton
+          key={answer}
+          ref={index === 0 ? ref : undefined}
+          answer={answer}
+          isChosen={answer === value}
+          onAnswer={onAnswer}
+        />
+      ))}
     </Row>
   );
 }
+
+interface ButtonProps extends Omit<Props, 'value'> {
+  answer: Answer;
+  isChosen: boolean;
+}
+
+const AnswerButton = memo(function AnswerButton({
+  answer,
+  isChosen,
+  onAnswer,
+  ref,
+}: ButtonProps): ReactElement {
+  const { label, icon, tone } = ANSWER_LABELS[answer];
+  return (
+    <Touchable
+      ref={ref}
+      aria-label={label}
+      // Browsers read the first, and phones the second.
+      aria-pressed={isChosen}
+      accessibilityState={{ selected: isChosen }}
+      onPress={() => onAnswer(answer)}
+      style={[styles.button, isChosen && chosen[tone]]}
+    >
+      <Icon
+        name={isChosen ? icon : `${icon}-outline`}
+        color={isChosen ? colors.onPrimary : tones[tone].solid}
+      />
+      <Text variant="button" color={isChosen ? 'onPrimary' : 'text'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+const chosen = stylesOf(tones, ({ solid }) => ({ backgroundColor: solid, borderColor: solid }));
 
 const styles = StyleSheet.create({
   button: {

@@ -1,7 +1,7 @@
 // One item of a run: its three answers, its note and its photos.
-import type { ItemResult, TemplateItem } from '@campus-safety/domain';
+import type { Answer, ItemResult, TemplateItem } from '@campus-safety/domain';
 import equal from 'fast-deep-equal';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { TextBox } from '@/components/form/TextBox';
@@ -36,6 +36,8 @@ interface Props {
   register: (itemId: string, view: View | null) => void;
 }
 
+const ItemPhotos = memo(PhotoField, equal);
+
 function Item({ runId, item, number, lastFailure, prompt, ...props }: Props): ReactElement {
   const { store, stored, onChange, register } = props;
   const result =
@@ -46,6 +48,15 @@ function Item({ runId, item, number, lastFailure, prompt, ...props }: Props): Re
   useEffect(() => {
     if (prompt) (prompt.wants === 'answer' ? firstAnswer : noteInput).current?.focus();
   }, [prompt]);
+
+  const onAnswer = useCallback(
+    (answer: Answer): void => onChange(item.id, { answer }),
+    [item.id, onChange]
+  );
+  const onPhotos = useCallback(
+    (photo_ids: string[]): void => onChange(item.id, { photo_ids }),
+    [item.id, onChange]
+  );
 
   const isFailed = result.answer === 'fail';
   const isMissing = prompt !== undefined && result.answer === null;
@@ -71,11 +82,7 @@ function Item({ runId, item, number, lastFailure, prompt, ...props }: Props): Re
         </Text>
       )}
       {isMissing && <Notice tone="red" message="Answer this item before you submit." />}
-      <AnswerButtons
-        ref={firstAnswer}
-        value={result.answer}
-        onAnswer={answer => onChange(item.id, { answer })}
-      />
+      <AnswerButtons ref={firstAnswer} value={result.answer} onAnswer={onAnswer} />
       {showsNote && (
         <TextBox
           ref={noteInput}
@@ -100,11 +107,7 @@ function Item({ runId, item, number, lastFailure, prompt, ...props }: Props): Re
           />
         )}
         <View style={result.photo_ids.length > 0 ? styles.ownLine : styles.photoButton}>
-          <PhotoField
-            compact
-            value={result.photo_ids}
-            onChange={photo_ids => onChange(item.id, { photo_ids })}
-          />
+          <ItemPhotos compact value={result.photo_ids} onChange={onPhotos} />
         </View>
       </Row>
       {isFailed && <FailFollowUp runId={runId} item={item} result={result} />}

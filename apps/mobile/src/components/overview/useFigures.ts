@@ -1,6 +1,7 @@
 // Overview's figures from the device's records, and the way to the list behind each.
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import memoizeOne from 'memoize-one';
+import { shallow } from 'zustand/shallow';
 import { useIsLoading, useTable } from '@/hooks/useRecords';
 import { useTimeZone, useToday } from '@/hooks/useSession';
 import { figuresOf, type Figures } from './figures';
@@ -11,6 +12,11 @@ export type FigureName = 'issues' | 'incidents' | 'completion' | 'overdue' | 'co
 export const openFigure = (figure: FigureName, of?: string): void =>
   router.push(`/overview/${figure}${of ? `?of=${of}` : ''}`);
 
+/** Overview and the list opened from it share one count. */
+const latestFigures = memoizeOne(figuresOf, (asked, before) =>
+  asked.every((part, index) => shallow(part, before[index]))
+);
+
 /** Null while records are still arriving, when any figure would be too low. */
 export function useFigures(): Figures | null {
   const issues = useTable('issues');
@@ -20,12 +26,6 @@ export function useFigures(): Figures | null {
   const containers = useTable('containers');
   const today = useToday();
   const timeZone = useTimeZone();
-  const isLoading = useIsLoading();
-  return useMemo(
-    () =>
-      isLoading
-        ? null
-        : figuresOf({ issues, incidents, tasks, inspections, containers }, today, timeZone),
-    [isLoading, issues, incidents, tasks, inspections, containers, today, timeZone]
-  );
+  if (useIsLoading()) return null;
+  return latestFigures({ issues, incidents, tasks, inspections, containers }, today, timeZone);
 }

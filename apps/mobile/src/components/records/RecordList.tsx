@@ -1,5 +1,5 @@
 // A list of cards that says why it is empty: still loading, filtered out, or nothing added yet.
-import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { LoadingBlocks } from '@/components/ui/LoadingBlocks';
@@ -18,9 +18,6 @@ interface Props<Item> {
   footer?: ReactElement | null;
 }
 
-/** FlashList lays out every row that it is given, so it is given more as it is scrolled. */
-const ROWS_AT_A_TIME = 200;
-
 export function RecordList<Item extends { id: string }>({
   items,
   card,
@@ -30,10 +27,6 @@ export function RecordList<Item extends { id: string }>({
   header,
   footer,
 }: Props<Item>): ReactElement {
-  const [reached, setReached] = useState({ viewKey, rows: ROWS_AT_A_TIME });
-  const rows = reached.viewKey === viewKey ? reached.rows : ROWS_AT_A_TIME;
-  const data = useMemo(() => items.slice(0, rows), [items, rows]);
-  const hasMore = rows < items.length;
   const nothing = onClearFilters ? (
     <EmptyState
       icon="search"
@@ -47,14 +40,12 @@ export function RecordList<Item extends { id: string }>({
   return (
     <List
       viewKey={viewKey}
-      data={data}
-      onEndReached={() => hasMore && setReached({ viewKey, rows: rows + ROWS_AT_A_TIME })}
-      onEndReachedThreshold={4}
+      data={items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => card(item)}
       onRefresh={syncNow}
       header={header}
-      ListFooterComponent={hasMore ? null : footer}
+      ListFooterComponent={footer}
       empty={useIsLoading() ? <LoadingBlocks /> : nothing}
     />
   );

@@ -10,10 +10,9 @@ import type { Agenda } from '@/hooks/useAgenda';
 import { useIsLoading, useTable } from '@/hooks/useRecords';
 import { useCurrentUser, useToday } from '@/hooks/useSession';
 import { formatDay } from '@/lib/format';
-import { isOlderThanDevice } from '@/lib/schedule/entries';
+import { isOlderThanDevice, openingDay } from '@/lib/schedule/entries';
 import { startingFilters, type Filters } from '@/lib/schedule/filters';
 import { spacing } from '@/theme/tokens';
-import { openingDay } from './WeekStrip';
 
 interface Props {
   agenda: Agenda;

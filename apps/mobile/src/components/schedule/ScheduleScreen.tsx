@@ -1,10 +1,9 @@
 // The Schedule: a week of work under its strip, with the team beside it on a desktop.
 import { isManager, laterOf } from '@campus-safety/domain';
-import { router, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { useAgenda } from '@/hooks/useAgenda';
 import { useSelection } from '@/hooks/useSelection';
@@ -14,11 +13,11 @@ import { takeAddedDate } from '@/store/schedule.store';
 import { spacing } from '@/theme/tokens';
 import { AgendaEnd } from './AgendaEnd';
 import { AgendaList } from './AgendaList';
-import { ExportSheet } from './ExportSheet';
 import { FilterBar } from './FilterBar';
 import { InactiveNotices } from './InactiveNotices';
 import { OlderTasksNotice } from './OlderTasksNotice';
 import { PeopleChips, PeopleRows } from './People';
+import { ScheduleActions } from './ScheduleActions';
 import { SelectionBar } from './SelectionBar';
 import { WeekStrip } from './WeekStrip';
 
@@ -32,13 +31,15 @@ export function ScheduleScreen(): ReactElement {
   const [chosenDate, setChosenDate] = useState<string>();
   const [filters, setFilters] = useState(() => startingFilters(user));
   const [query, setQuery] = useState('');
-  const [isExporting, setExporting] = useState(false);
   const date = chosenDate ?? today;
   const agenda = useAgenda(date, filters, query);
   const selection = useSelection(agenda.sections);
   const manages = isManager(user);
 
-  const goTo = (day: string): void => setChosenDate(day === today ? undefined : day);
+  const goTo = useCallback(
+    (day: string): void => setChosenDate(day === today ? undefined : day),
+    [today]
+  );
   const clearFilters = (): void => {
     setFilters(startingFilters(user));
     setQuery('');
@@ -61,17 +62,6 @@ export function ScheduleScreen(): ReactElement {
     <WeekStrip date={date} week={agenda.week} counts={agenda.dayCounts} onSelect={goTo} />
   );
   const filterBar = <FilterBar {...{ filters, query }} onFilter={setFilters} onSearch={setQuery} />;
-  const actions = manages && (
-    <>
-      <IconButton icon="download-outline" label="Export" onPress={() => setExporting(true)} />
-      <IconButton
-        icon="add"
-        label="New task"
-        variant="primary"
-        onPress={() => router.push('/task-form')}
-      />
-    </>
-  );
   const list = (
     <AgendaList
       viewKey={JSON.stringify([date, filters])}
@@ -96,7 +86,7 @@ export function ScheduleScreen(): ReactElement {
     <ListScreen
       title="Schedule"
       wide={isWide}
-      actions={actions}
+      actions={manages && <ScheduleActions buildingId={filters.buildingId} />}
       toolbar={!isWide && strip}
       footer={selection.keys && <SelectionBar selection={selection} isWide={isWide} />}
     >
@@ -109,9 +99,6 @@ export function ScheduleScreen(): ReactElement {
         )}
         <View style={styles.list}>{list}</View>
       </View>
-      {isExporting && (
-        <ExportSheet buildingId={filters.buildingId} onClose={() => setExporting(false)} />
-      )}
     </ListScreen>
   );
 }

@@ -1,16 +1,12 @@
-// A week's days with their counts, and the ways to another week.
-import { plusDays } from '@campus-safety/domain';
-import { useState, type ReactElement } from 'react';
+// A week's days with their counts.
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DateSheet } from '@/components/form/DateSheet';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useSession';
 import { countOf, formatDateAs, formatDay } from '@/lib/format';
-import { weekOf } from '@/lib/schedule/entries';
 import { colors, radii, spacing } from '@/theme/tokens';
+import { WeekBar } from './WeekBar';
 
 const MOST_SCALE = 1.3;
 
@@ -21,45 +17,11 @@ interface Props {
   onSelect: (date: string) => void;
 }
 
-/** Today in this week, and Monday in any other. */
-export function openingDay(dayInWeek: string, today: string): string {
-  const week = weekOf(dayInWeek);
-  return week.includes(today) ? today : (week[0] ?? dayInWeek);
-}
-
 export function WeekStrip({ date, week, counts, onSelect }: Props): ReactElement {
   const today = useToday();
-  const [isJumping, setJumping] = useState(false);
-  const month = formatDateAs(date, { month: 'short', year: 'numeric' });
-  const turn = (days: number): void => onSelect(openingDay(plusDays(date, days), today));
   return (
     <View>
-      <View style={styles.bar}>
-        <Button
-          label={month}
-          accessibilityLabel={`Jump to a date, ${month}`}
-          icon="calendar"
-          variant="text"
-          compact
-          onPress={() => setJumping(true)}
-          style={styles.month}
-        />
-        {date !== today && (
-          <Button label="Today" variant="text" compact onPress={() => onSelect(today)} />
-        )}
-        <IconButton
-          icon="chevron-back"
-          label="Previous week"
-          variant="plain"
-          onPress={() => turn(-7)}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label="Next week"
-          variant="plain"
-          onPress={() => turn(7)}
-        />
-      </View>
+      <WeekBar date={date} onSelect={onSelect} />
       <View role="radiogroup" aria-label="Days" style={styles.days}>
         {week.map(day => {
           const count = counts.get(day) ?? 0;
@@ -97,21 +59,11 @@ export function WeekStrip({ date, week, counts, onSelect }: Props): ReactElement
           );
         })}
       </View>
-      {isJumping && (
-        <DateSheet
-          title="Jump to a date"
-          value={date}
-          onPick={onSelect}
-          onClose={() => setJumping(false)}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.md },
-  month: { flexShrink: 1, marginRight: 'auto' },
   // Into the gutters, so that seven days of 44 fit a screen of 320.
   days: { flexDirection: 'row', marginHorizontal: -10 },
   day: {

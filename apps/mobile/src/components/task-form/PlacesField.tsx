@@ -7,7 +7,7 @@ import { SelectBox } from '@/components/form/SelectBox';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { currentTables, useTable } from '@/hooks/useRecords';
-import { countOf } from '@/lib/format';
+import { countOf, formatCount } from '@/lib/format';
 import { placeLabel } from '@/lib/places';
 import { placeId, scheduledPlaceIds } from '@/lib/schedule/place-choices';
 import { PlacesSheet } from './PlacesSheet';
@@ -56,7 +56,7 @@ export function PlacesField({ form: { control }, places, onChange }: Props): Rea
       .slice(0, MOST_NAMED)
       .map(place => placeLabel(buildings.get(place.building_id), rooms.get(place.room_id)));
     const more = some.length - names.length;
-    return names.join('; ') + (more > 0 ? ` and ${more.toLocaleString('en-US')} more` : '');
+    return names.join('; ') + (more > 0 ? ` and ${formatCount(more)} more` : '');
   };
   const buildingIds = [...new Set(places.map(place => place.building_id))];
   const within =

@@ -10,7 +10,7 @@ import { SearchPill } from '@/components/ui/SearchPill';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useTable } from '@/hooks/useRecords';
-import { countOf } from '@/lib/format';
+import { countOf, formatCount } from '@/lib/format';
 import { roomLabel } from '@/lib/places';
 import { idsIn, matchingGroups, placeGroups, type PlaceGroup } from '@/lib/schedule/place-choices';
 import { spacing } from '@/theme/tokens';
@@ -101,7 +101,7 @@ export function PlacesSheet({ initialIds, scheduled, onDone }: Props): ReactElem
   const footer = (
     <Row gap="md">
       <Button
-        label={hasAll ? 'Clear all' : `Select all ${listedIds.length.toLocaleString('en-US')}`}
+        label={hasAll ? 'Clear all' : `Select all ${formatCount(listedIds.length)}`}
         variant="neutral"
         grow
         disabled={listedIds.length === 0}

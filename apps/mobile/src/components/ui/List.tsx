@@ -1,6 +1,6 @@
 // A long list with the screen's gutters, pull to refresh and an empty state.
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { ListCell } from './ListCell';
@@ -24,24 +24,36 @@ const DRAW_DISTANCE = 250;
 /** A screenful at once. Two rows at a time, the default, costs a layout for each pair. */
 const FIRST_ROWS = { initialDrawBatchSize: 8 };
 
+/** FlashList lays out every row that it is given, so it is given more as it is scrolled. */
+const ROWS_AT_A_TIME = 200;
+
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
 
 export function List<Item>({
+  data,
   viewKey,
   onRefresh,
   header,
   empty,
+  ListFooterComponent,
   ...rest
 }: Props<Item>): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
+  const [reached, setReached] = useState({ viewKey, rows: ROWS_AT_A_TIME });
+  const rows = reached.viewKey === viewKey ? reached.rows : ROWS_AT_A_TIME;
+  const given = useMemo(() => data.slice(0, rows), [data, rows]);
+  const hasMore = rows < data.length;
   // The rows in sight show first.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <FlashList
       ref={list}
+      data={given}
+      onEndReached={() => hasMore && setReached({ viewKey, rows: rows + ROWS_AT_A_TIME })}
+      onEndReachedThreshold={4}
       CellRendererComponent={ListCell}
       drawDistance={drawDistance}
       overrideProps={FIRST_ROWS}
@@ -49,6 +61,7 @@ export function List<Item>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
+      ListFooterComponent={hasMore ? null : ListFooterComponent}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 // The search box at the top of a list.
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { textSize } from '@/theme/text-scale';
@@ -15,7 +15,11 @@ interface Props {
 /** Without something in its place, an empty box keeps an unseen Clear in the keyboard's way. */
 const nothing = (): null => null;
 
-export function SearchPill({ label, value, onChangeText }: Props): ReactElement {
+export const SearchPill = memo(function SearchPill({
+  label,
+  value,
+  onChangeText,
+}: Props): ReactElement {
   const [isFocused, setFocused] = useState(false);
   return (
     <Searchbar
@@ -38,7 +42,7 @@ export function SearchPill({ label, value, onChangeText }: Props): ReactElement 
       inputStyle={styles.input}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: { borderRadius: radii.pill, borderWidth: 1, borderColor: colors.border },

@@ -1,5 +1,5 @@
 // Text in one of the theme's type styles.
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import { customText } from 'react-native-paper';
 import { stylesOf } from '@/theme/styles-of';
@@ -19,7 +19,7 @@ interface Props extends TextProps {
   children: ReactNode;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   tone,
@@ -43,7 +43,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const inks = stylesOf(colors, color => ({ color }));
 const toneInks = stylesOf(tones, ({ text }) => ({ color: text }));

@@ -62,6 +62,12 @@ export function weekOf(date: string): string[] {
   return Array.from({ length: 7 }, (_, day) => plusDays(date, day - sinceMonday));
 }
 
+/** Today in this week, and Monday in any other. */
+export function openingDay(dayInWeek: string, today: string): string {
+  const week = weekOf(dayInWeek);
+  return week.includes(today) ? today : (week[0] ?? dayInWeek);
+}
+
 /** A task's later repeats that are due up to `last`, skipped ones included. */
 function repeatsUntil(task: Task, last: string): Plan[] {
   const repeats: Plan[] = [];

@@ -8,6 +8,7 @@ import {
   type TaskType,
   type User,
 } from '@campus-safety/domain';
+import memoizeOne from 'memoize-one';
 import { searchWords } from '@/components/ui/options';
 import { placeLabel } from '@/lib/places';
 import type { Entry } from './entries';
@@ -48,6 +49,11 @@ function searchText({ task, assigneeId }: Entry, { buildings, rooms, users }: Di
   return [task.title, place, building?.code, users.get(assigneeId)?.name].join(' ').toLowerCase();
 }
 
+/** Kept from one keystroke to the next. */
+const searchTexts = memoizeOne((entries: readonly Entry[], directory: Directory): string[] =>
+  entries.map(entry => searchText(entry, directory))
+);
+
 /** Leaves the person out, so that everyone's count can be taken from the result. */
 export function matchingEntries(
   entries: readonly Entry[],
@@ -57,14 +63,14 @@ export function matchingEntries(
   today: string
 ): Entry[] {
   const words = searchWords(query);
+  const texts = words.length > 0 ? searchTexts(entries, directory) : [];
   const hasStatus = (entry: Entry): boolean =>
     statuses.includes(entry.status) ||
     (statuses.includes('overdue') && isOverdueEntry(entry, today));
-  return entries.filter(entry => {
+  return entries.filter((entry, index) => {
     if (buildingId && entry.task.building_id !== buildingId) return false;
     if (types.length > 0 && !types.includes(entry.task.type)) return false;
     if (statuses.length > 0 && !hasStatus(entry)) return false;
-    const text = words.length > 0 ? searchText(entry, directory) : '';
-    return words.every(word => text.includes(word));
+    return words.every(word => texts[index]?.includes(word));
   });
 }
