@@ -1,7 +1,7 @@
 // The inventory's search and filters, and the containers that pass them.
 import { expiryFlagOn, type ExpiryFlag } from '@campus-safety/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { containerSearch, type Found } from '@/lib/container-search';
 import { useToday } from './useSession';
 import { useTableInView } from './useTableInView';
@@ -23,16 +23,21 @@ export const NO_FILTERS: InventoryFilters = {
 };
 
 /** A link's `?expiry=` replaces every filter, so the list holds exactly what the link counted. */
+const linkedFilters = (expiry: string | undefined): InventoryFilters | null =>
+  expiry === 'near_expiry' || expiry === 'expired' ? { ...NO_FILTERS, standing: expiry } : null;
+
 export function useInventoryFilters(): [InventoryFilters, (to: Partial<InventoryFilters>) => void] {
   const { expiry } = useLocalSearchParams<{ expiry?: string }>();
   const [own, setOwn] = useState(NO_FILTERS);
-  const isLinked = expiry === 'near_expiry' || expiry === 'expired';
-  const filters: InventoryFilters = isLinked ? { ...NO_FILTERS, standing: expiry } : own;
-  const change = (changes: Partial<InventoryFilters>): void => {
-    setOwn({ ...filters, ...changes });
-    if (isLinked) router.setParams({ expiry: undefined });
-  };
-  return [filters, change];
+  const change = useCallback(
+    (changes: Partial<InventoryFilters>): void => {
+      const linked = linkedFilters(expiry);
+      setOwn(before => ({ ...(linked ?? before), ...changes }));
+      if (linked) router.setParams({ expiry: undefined });
+    },
+    [expiry]
+  );
+  return [linkedFilters(expiry) ?? own, change];
 }
 
 export function useInventory({ query, standing, roomId, hazards }: InventoryFilters): Found {

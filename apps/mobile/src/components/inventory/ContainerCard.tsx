@@ -23,8 +23,9 @@ export const ContainerCard = memo(function ContainerCard({
       badges={
         <>
           <ContainerBadges container={container} />
-          {container.hazard_classes.map(hazard => (
-            <Badge key={hazard} label={hazardLabel(hazard)} />
+          {container.hazard_classes.map((hazard, index) => (
+            // By position, so that a recycled card keeps its badges' views.
+            <Badge key={index} label={hazardLabel(hazard)} />
           ))}
         </>
       }

@@ -1,5 +1,5 @@
 // A list's one-line filter. Its first chip, whose value is null, filters nothing.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { Labels } from '@/lib/labels';
@@ -14,7 +14,7 @@ interface Props<Value extends string> {
 
 const ALL = 'all';
 
-export function FilterChips<Value extends string>({
+function Chips<Value extends string>({
   label,
   allLabel = 'All',
   labels,
@@ -34,3 +34,6 @@ export function FilterChips<Value extends string>({
     </ChipRow>
   );
 }
+
+// `memo` would drop the type parameter.
+export const FilterChips = memo(Chips) as typeof Chips;
