@@ -1,6 +1,6 @@
 // A long list with the screen's gutters, pull to refresh and an empty state.
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { ListCell } from './ListCell';
@@ -18,8 +18,8 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
 
 // FlashList would otherwise hold its place, and a record added at the top would land out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
-/** How far beyond the screen rows are drawn. FlashList would draw twice as far in a browser. */
-const DRAW_DISTANCE = 250;
+/** How far beyond the screen rows are drawn. A search or filter draws every one of them again. */
+const DRAW_DISTANCE = { atRest: 40, onceScrolled: 250 };
 
 /** A screenful at once. Two rows at a time, the default, costs a layout for each pair. */
 const FIRST_ROWS = { initialDrawBatchSize: 8 };
@@ -46,8 +46,7 @@ export function List<Item>({
   const rows = reached.viewKey === viewKey ? reached.rows : ROWS_AT_A_TIME;
   const given = useMemo(() => data.slice(0, rows), [data, rows]);
   const hasMore = rows < data.length;
-  // The rows in sight show first.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCE.atRest);
   return (
     <FlashList
       ref={list}
@@ -56,6 +55,7 @@ export function List<Item>({
       onEndReachedThreshold={4}
       CellRendererComponent={ListCell}
       drawDistance={drawDistance}
+      onScroll={() => setDrawDistance(DRAW_DISTANCE.onceScrolled)}
       overrideProps={FIRST_ROWS}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header}
