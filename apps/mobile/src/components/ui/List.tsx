@@ -41,7 +41,9 @@ export function List<Item>({
   ...rest
 }: Props<Item>): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
+  useEffect(() => {
+    if (viewKey !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [viewKey]);
   const [reached, setReached] = useState({ viewKey, rows: ROWS_AT_A_TIME });
   const rows = reached.viewKey === viewKey ? reached.rows : ROWS_AT_A_TIME;
   const given = useMemo(() => data.slice(0, rows), [data, rows]);
