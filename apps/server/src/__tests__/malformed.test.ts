@@ -4,7 +4,7 @@ import { addOneOfEach, routeCollector } from './support/samples';
 
 const RUNS = Number(process.env.FUZZ_RUNS ?? 3000);
 
-const awkward = fc.constantFrom(
+const AWKWARD = [
   '',
   ' ',
   '\0',
@@ -28,8 +28,9 @@ const awkward = fc.constantFrom(
   [],
   [null],
   [[]],
-  {}
-);
+  {},
+];
+const awkward = fc.constantFrom(...AWKWARD);
 
 const FIELDS =
   'status skip withdraw_skip change_repeat catch_up stop_repeating only_this_time completed_at cancel_reason submitted_at started_at results items photo_ids at role active phone push_token lat lng cas hazard_classes expiry_date disposal_reason last_checked assignee_id series_id room_id review_note delivered_at seen_at note';
@@ -155,3 +156,50 @@ test('no malformed request to any route gets a 5xx', async () => {
     { numRuns: RUNS, endOnFailure: true }
   );
 }, 300_000);
+
+// A link or an address is spent by its first use, so random requests seldom reach the database here.
+test.each(['/auth/set-up', '/users/invite', '/auth/set-password'])(
+  'no awkward value in any field of an otherwise good %s gets a 5xx',
+  async url => {
+    const { call, ok, admin, setUpLink } = await openCampus();
+    const person = () => ({ email: `${newId()}@sample.test`, name: 'N', role: 'manager' });
+    const goodBody = {
+      '/auth/set-up': async () => ({
+        ...person(),
+        token: tokenOf(await setUpLink()),
+        password: PASSWORD,
+        institution_name: 'U',
+        time_zone: 'UTC',
+      }),
+      '/users/invite': person,
+      '/auth/set-password': async () => ({
+        token: tokenOf((await ok(admin, 'POST', '/users/invite', person())).invite_url),
+        password: PASSWORD,
+      }),
+    }[url];
+    await ok(admin, 'POST', url, await goodBody());
+    const failed = [];
+    for (const field of Object.keys(await goodBody())) {
+      for (const value of AWKWARD) {
+        const body = { ...(await goodBody()), [field]: value };
+        if ((await call(admin, 'POST', url, body)).statusCode >= 500) failed.push([field, value]);
+      }
+    }
+    expect(failed).toEqual([]);
+  },
+  120_000
+);
+
+test('a NUL pasted into a name is dropped', async () => {
+  const { ok, put, manager, setUpLink } = await openCampus();
+  const { institution } = await ok(null, 'POST', '/auth/set-up', {
+    token: tokenOf(await setUpLink()),
+    institution_name: 'Sample\0 College \0',
+    time_zone: 'UTC',
+    name: 'N',
+    email: 'new@sample.test',
+    password: PASSWORD,
+  });
+  expect(institution.name).toBe('Sample College');
+  expect((await put(manager, 'buildings', { name: 'Annex\0', code: 'ANX' })).name).toBe('Annex');
+});

@@ -21,10 +21,14 @@ export const optional = <Schema extends z.ZodType>(schema: Schema) =>
 
 export const id = (message: string) => z.guid(message).toLowerCase();
 
-export const text = (max: number) => z.string('Enter text.').trim().max(max, tooLong(max));
+/** A pasted NUL can't be seen, and PostgreSQL's text can't hold one. */
+const typedText = (message: string) =>
+  z.string(message).overwrite(typed => typed.replaceAll('\0', '').trim());
+
+export const text = (max: number) => typedText('Enter text.').max(max, tooLong(max));
 
 export const requiredText = (message: string, max: number = LIMITS.nameLength) =>
-  z.string(message).trim().min(1, message).max(max, tooLong(max));
+  typedText(message).min(1, message).max(max, tooLong(max));
 
 export const optionalText = (max: number = LIMITS.nameLength) => optional(text(max));
 
