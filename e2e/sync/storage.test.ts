@@ -144,6 +144,77 @@ test('what Home reads at start-up does not grow with the changes that it has pul
   expect(phone.tables.containers.all()).toHaveLength(6_000);
 });
 
+describe('on a campus where others have work too', () => {
+  async function reopened() {
+    const field = await startField();
+    const { manager, technician } = field.server;
+    const own = await field.schedule();
+    const others = await field.schedule({ assignee_id: manager.user.id });
+    const phone = await field.phoneOf();
+    const reopen = async () => {
+      await phone.sync();
+      phone.setOnline(false);
+      await phone.kill();
+      await phone.open();
+    };
+    await reopen();
+    return { ...field, manager, technician, own, others, phone, reopen };
+  }
+
+  test('a technician’s Home waits only for their own tasks, and the team’s follow offline', async () => {
+    const { phone, own, others } = await reopened();
+    expect(phone.tables.tasks.all()).toEqual([own]);
+    await phone.engine.start();
+    expect(phone.tables.tasks.all()).toEqual([own, others]);
+  });
+
+  test('a manager’s Home, which counts the team’s day, has every task', async () => {
+    const { phoneOf, manager } = await reopened();
+    const phone = await phoneOf(manager);
+    await phone.kill();
+    await phone.open();
+    expect(phone.tables.tasks.all()).toHaveLength(2);
+  });
+
+  test('Home opens with what was handed over or resolved since, never with an older version', async () => {
+    const { phone, campus, issue, own, others, manager, technician, reopen } = await reopened();
+    await phone.engine.start();
+    const { id } = await campus.put('issues', issue());
+    await phone.sync();
+    await campus.put('issues', { id, status: 'resolved' });
+    await campus.put('tasks', { id: own.id, assignee_id: manager.user.id });
+    await campus.put('tasks', { id: others.id, assignee_id: technician.user.id });
+    await reopen();
+    const mine = phone.tables.tasks.all().filter(task => task.assignee_id === technician.user.id);
+    expect(mine).toMatchObject([{ id: others.id }]);
+    expect(phone.tables.issues.get(id).status).toBe('resolved');
+  });
+
+  test('the team’s tasks outlast a full disk', async () => {
+    const field = await reopened();
+    const { phone, own, others } = field;
+    await addContainers(field, 500);
+    phone.setOnline(true);
+    await phone.signInAs(field.technician);
+    phone.setOnline(false);
+    phone.disk.capacity = phone.disk.used;
+    await phone.inspect(own.id);
+    await phone.restart();
+    expect(phone.tables.containers.all()).toEqual([]);
+    expect(phone.tables.tasks.get(others.id)).toEqual(others);
+  });
+
+  test('the team’s tasks are pulled again if their part of the cache is lost', async () => {
+    const { phone, others } = await reopened();
+    for (const [key, value] of phone.disk.values) {
+      if (value.includes(others.id)) phone.disk.values.delete(key);
+    }
+    await phone.engine.start();
+    await phone.sync();
+    expect(phone.tables.tasks.get(others.id)).toEqual(others);
+  });
+});
+
 test('data from a newer format is left alone', async () => {
   const { phoneOf } = await startField();
   const phone = await phoneOf();

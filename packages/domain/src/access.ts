@@ -37,7 +37,7 @@ export function viewFor(actor: Actor, change: Change): Change | null {
   return change;
 }
 
-export const mayWork = (actor: Actor, task: Task): boolean =>
+export const mayWork = (actor: Pick<Actor, 'id' | 'role'>, task: Task): boolean =>
   isManager(actor) || task.assignee_id === actor.id || task.past_assignee_ids.includes(actor.id);
 
 export const mayEditIssue = (actor: Actor, issue: Issue): boolean =>

@@ -2,10 +2,11 @@
 // when the disk is full. Its callers run one job at a time.
 import { plusDays, workingSetStart, type Change } from '@campus-safety/domain';
 
-import { agedOut, belongsAtHome, keyOf } from './eviction';
+import { agedOut, belongsAtHome, isOthersWork, keyOf } from './eviction';
 import type { DeviceStorage } from './ports';
 import {
   appendSegments,
+  EMPTY_SHELVES,
   eraseCache,
   sweepSegments,
   writeManifest,
@@ -51,7 +52,7 @@ export class CacheDisk {
   async tidyHome(today: string): Promise<void> {
     const { shelves, clutter } = this.manifest;
     if (clutter.home < CLUTTER_LIMITS.home) return;
-    const draft = { ...this.manifest, shelves: { ...shelves, home: [] } };
+    const draft = { ...this.manifest, shelves: { ...shelves, home: [], afterHome: [] } };
     draft.clutter = { home: 0, rest: clutter.rest + clutter.home };
     await this.rewrite(draft, [...this.atHome.values()], [], today);
   }
@@ -68,7 +69,7 @@ export class CacheDisk {
     const history = [...aged].filter(change => requested.has(keyOf(change)));
     const draft: Manifest = {
       ...this.manifest,
-      shelves: { home: [], rest: [], history: [] },
+      shelves: EMPTY_SHELVES,
       clutter: { home: 0, rest: 0 },
       evictedFor: start,
     };
@@ -86,7 +87,7 @@ export class CacheDisk {
       await eraseCache(this.storage);
       return true;
     }
-    const shelves = { home: this.manifest.shelves.home, rest: [], history: [] };
+    const shelves = { ...this.manifest.shelves, rest: [], history: [] };
     this.manifest = { ...this.manifest, shelves, isShed: true };
     // Segments go first, as a full disk may not take the manifest. A gap is noticed on loading.
     await sweepSegments(this.storage, this.manifest);
@@ -120,18 +121,24 @@ export class CacheDisk {
   ): Promise<number> {
     if (!this.isKept) return 0;
     const recently = plusDays(today, -1);
+    const user = { id: draft.userId, role: draft.role };
+    const isShownAtHome = (change: Change | undefined): boolean =>
+      !!change && belongsAtHome(change, recently) && !isOthersWork(change, user);
     const home: Change[] = [];
+    const afterHome: Change[] = [];
     const others: Change[] = [];
     for (const change of changes) {
       const key = keyOf(change);
       if (shelf === 'history') this.inHistory.add(key);
-      if (shelf === 'home' || this.atHome.has(key) || belongsAtHome(change, recently)) {
+      const older = this.atHome.get(key);
+      if (shelf === 'home' || older || belongsAtHome(change, recently)) {
         this.atHome.set(key, change);
-        home.push(change);
+        (isShownAtHome(change) || isShownAtHome(older) ? home : afterHome).push(change);
       } else others.push(change);
     }
     if (!draft.isShed) await appendSegments(this.storage, draft, shelf, others);
-    return appendSegments(this.storage, draft, 'home', home);
+    const chars = await appendSegments(this.storage, draft, 'afterHome', afterHome);
+    return chars + (await appendSegments(this.storage, draft, 'home', home));
   }
 
   private async commit(draft: Manifest): Promise<void> {

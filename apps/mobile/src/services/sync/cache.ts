@@ -61,9 +61,7 @@ export class Cache {
         return await this.reset(this.actor);
       }
       this.disk.manifest = manifest;
-      for (const change of this.merge(await readSegments(this.storage, manifest.shelves.home))) {
-        this.disk.atHome.set(keyOf(change), change);
-      }
+      await this.loadFromHomeShelf(manifest.shelves.home);
     } catch {
       // The server has everything that a damaged cache held.
       await this.reset(this.actor);
@@ -73,6 +71,11 @@ export class Cache {
   /** One segment at a time, so that the screen stays responsive. */
   loadRest(isWanted: () => boolean): Promise<void> {
     return this.queue(async () => {
+      try {
+        for (const key of this.manifest.shelves.afterHome) await this.loadFromHomeShelf([key]);
+      } catch {
+        await this.startAfresh(this.actor);
+      }
       const { shelves, isShed, backfill } = this.manifest;
       let isWhole = !isShed;
       for (const key of [...shelves.history, ...[...shelves.rest].reverse()]) {
@@ -101,9 +104,9 @@ export class Cache {
   tidy(): Promise<void> {
     return this.queue(() =>
       this.onDisk(async () => {
+        if (!this.isLoaded) return;
         const today = this.serverDate(this.manifest.cursor);
         await this.disk.tidyHome(today);
-        if (!this.isLoaded) return;
         for (const { resource, record } of await this.disk.evict(
           () => this.records.changes(),
           today
@@ -121,13 +124,7 @@ export class Cache {
   }
 
   reset(actor: Actor): Promise<void> {
-    return this.queue(async () => {
-      this.actor = actor;
-      this.records = new RecordSet();
-      this.changed = new Set(RESOURCES);
-      this.disk = new CacheDisk(this.storage, emptyManifest(actor.id, actor.role));
-      await eraseCache(this.storage);
-    });
+    return this.queue(() => this.startAfresh(actor));
   }
 
   /** Waits for the jobs that are under way. */
@@ -139,11 +136,25 @@ export class Cache {
     return dateIn(cursor ? `${cursor.slice(0, 19)}Z` : 0, this.timeZone);
   }
 
+  private async loadFromHomeShelf(keys: readonly string[]): Promise<void> {
+    for (const change of this.merge(await readSegments(this.storage, keys))) {
+      this.disk.atHome.set(keyOf(change), change);
+    }
+  }
+
+  private async startAfresh(actor: Actor): Promise<void> {
+    this.actor = actor;
+    this.records = new RecordSet();
+    this.changed = new Set(RESOURCES);
+    this.disk = new CacheDisk(this.storage, emptyManifest(actor.id, actor.role));
+    await eraseCache(this.storage);
+  }
+
   private pullRestAgain(backfill: Manifest['backfill']): void {
     const { shelves } = this.manifest;
     this.disk.manifest = {
       ...this.manifest,
-      shelves: { home: shelves.home, rest: [], history: [] },
+      shelves: { ...shelves, rest: [], history: [] },
       backfill: backfill?.part === 'home' ? backfill : { part: 'rest', after: null },
       isShed: false,
     };

@@ -4,9 +4,12 @@ import {
   companionsOf,
   isForHome,
   isLive,
+  isUnfinished,
   LOOKUP_KEYS,
   lookupValue,
+  mayWork,
   recordKey,
+  type Actor,
   type Change,
 } from '@campus-safety/domain';
 
@@ -20,6 +23,13 @@ export function belongsAtHome(change: Change, recently: string): boolean {
   if (resource === 'tasks') return (record.completed_at ?? '') >= recently;
   return resource === 'task_attempts' && record.at >= recently;
 }
+
+/** Most of the home shelf on a large campus, and no part of a technician's route. */
+export const isOthersWork = (change: Change, user: Pick<Actor, 'id' | 'role'>): boolean =>
+  isLive(change) &&
+  change.resource === 'tasks' &&
+  isUnfinished(change.record) &&
+  !mayWork(user, change.record);
 
 /** Tombstones stay, so that no older copy can bring a deleted record back. */
 export function agedOut(changes: readonly Change[], workingSetStart: string): Change[] {

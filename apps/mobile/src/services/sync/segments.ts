@@ -10,8 +10,13 @@ const MANIFEST_KEY = `${PREFIX}manifest`;
 /** Far below the 2 MB that Android allows a value, and quick to parse between two frames. */
 const SEGMENT_CHARS = 200_000;
 
-/** `home` is read before Home shows, the others after it. `history` was loaded on demand. */
+/** `home` is read first, and is the last to leave a full disk. `history` was loaded on demand. */
 export type Shelf = 'home' | 'rest' | 'history';
+
+/** The home shelf is in two parts, and Home shows without waiting for `afterHome`. */
+export type Shelves = Record<Shelf | 'afterHome', readonly string[]>;
+
+export const EMPTY_SHELVES: Shelves = { home: [], afterHome: [], rest: [], history: [] };
 
 export interface PullPosition {
   /** Every change up to here has been pulled. Null before the first page. */
@@ -24,7 +29,7 @@ export interface Manifest extends PullPosition {
   userId: string;
   role: Role;
   syncedAt: string | null;
-  shelves: Record<Shelf, string[]>;
+  shelves: Shelves;
   nextSegment: number;
   /** Roughly how many characters have been appended since the shelf was last rewritten. */
   clutter: { home: number; rest: number };
@@ -40,7 +45,7 @@ export const emptyManifest = (userId: string, role: Role): Manifest => ({
   cursor: null,
   backfill: { part: 'home', after: null },
   syncedAt: null,
-  shelves: { home: [], rest: [], history: [] },
+  shelves: EMPTY_SHELVES,
   nextSegment: 0,
   clutter: { home: 0, rest: 0 },
   evictedFor: null,
@@ -55,7 +60,10 @@ export async function readManifest(storage: DeviceStorage): Promise<Manifest | n
 export const writeManifest = (storage: DeviceStorage, manifest: Manifest): Promise<void> =>
   storage.write([[MANIFEST_KEY, JSON.stringify(manifest)]]);
 
-export async function readSegments(storage: DeviceStorage, keys: string[]): Promise<Change[]> {
+export async function readSegments(
+  storage: DeviceStorage,
+  keys: readonly string[]
+): Promise<Change[]> {
   const values = await storage.read(keys);
   return values.flatMap(value => {
     if (value === null) throw new Error('Part of the cache is missing.');
@@ -83,7 +91,7 @@ function* segmentTexts(changes: readonly Change[]): Generator<string> {
 export async function appendSegments(
   storage: DeviceStorage,
   draft: Manifest,
-  shelf: Shelf,
+  shelf: keyof Shelves,
   changes: readonly Change[]
 ): Promise<number> {
   let chars = 0;
