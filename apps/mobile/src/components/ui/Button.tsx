@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { roomForText } from '@/theme/large-text';
+import { stylesOf } from '@/theme/styles-of';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,13 +19,13 @@ const LOOKS = {
   dangerOutline: { ground: 'card', edge: 'danger', ink: 'danger' },
   onTeal: { ground: 'card', edge: 'card', ink: 'primaryDark' },
   onTealQuiet: { ground: 'onPrimaryFill', edge: 'transparent', ink: 'onPrimary' },
+  unavailable: { ground: 'border', edge: 'border', ink: 'textSecondary' },
 } as const satisfies Record<string, { ground: Color; edge: Color; ink: Color }>;
-const UNAVAILABLE = { ground: 'border', edge: 'border', ink: 'textSecondary' } as const;
 
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof LOOKS;
+  variant?: Exclude<keyof typeof LOOKS, 'unavailable'>;
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
@@ -54,7 +55,8 @@ export function Button({
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
-  const { ground, edge, ink } = disabled || blocked ? UNAVAILABLE : LOOKS[variant];
+  const look = disabled || blocked ? 'unavailable' : variant;
+  const { ink } = LOOKS[look];
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -69,7 +71,7 @@ export function Button({
         compact && styles.compact,
         gloved && styles.gloved,
         grow && styles.grow,
-        { backgroundColor: colors[ground], borderColor: colors[edge] },
+        grounds[look],
         style,
       ]}
     >
@@ -84,6 +86,11 @@ export function Button({
     </Touchable>
   );
 }
+
+const grounds = stylesOf(LOOKS, ({ ground, edge }) => ({
+  backgroundColor: colors[ground],
+  borderColor: colors[edge],
+}));
 
 const styles = StyleSheet.create({
   button: {

@@ -1,10 +1,11 @@
 // A round button that shows only an icon.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton as PaperIconButton } from 'react-native-paper';
+import { stylesOf } from '@/theme/styles-of';
 import { colors, radii, sizes, tones } from '@/theme/tokens';
 import { CountBadge } from './CountBadge';
-import type { IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 const LOOKS = {
   outlined: { ground: colors.card, edge: colors.border, ink: colors.text },
@@ -30,35 +31,41 @@ export function IconButton({
   label,
   onPress,
   variant = 'outlined',
-  count = 0,
+  count,
   disabled,
 }: Props): ReactElement {
-  const { ground, edge, ink } = LOOKS[variant];
+  const button = (
+    <Touchable
+      aria-label={count ? `${label}, ${count}` : label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.button, grounds[variant], disabled && styles.disabled]}
+    >
+      <Icon name={icon} size={22} color={LOOKS[variant].ink} />
+    </Touchable>
+  );
+  if (count === undefined) return button;
   return (
     <View>
-      <PaperIconButton
-        icon={icon}
-        size={22}
-        iconColor={ink}
-        containerColor={ground}
-        accessibilityLabel={count ? `${label}, ${count}` : label}
-        onPress={() => onPress()}
-        disabled={disabled}
-        // It is large enough already, and Paper's margin would reach over its neighbours.
-        hitSlop={0}
-        style={[styles.button, { borderColor: edge }]}
-      />
+      {button}
       <CountBadge count={count} tone="teal" />
     </View>
   );
 }
 
+const grounds = stylesOf(LOOKS, ({ ground, edge }) => ({
+  backgroundColor: ground,
+  borderColor: edge,
+}));
+
 const styles = StyleSheet.create({
   button: {
     width: sizes.touch,
     height: sizes.touch,
-    margin: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.pill,
     borderWidth: 1,
   },
+  disabled: { opacity: 0.38 },
 });
