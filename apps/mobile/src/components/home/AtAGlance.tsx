@@ -19,7 +19,9 @@ import { QuickActions } from './QuickActions';
 
 const ISSUES_AT_A_TIME = 5;
 
-export function AtAGlance(): ReactElement {
+/** Out of sight, it is drawn just after Home shows. */
+export function AtAGlance({ isInSight = true }: { isInSight?: boolean }): ReactElement | null {
+  if (!useDeferredValue(true, isInSight)) return null;
   return (
     <View style={styles.sections}>
       <SectionHeader title="Quick actions" />

@@ -15,6 +15,7 @@ import { routeRows, type RouteRow } from './route-rows';
 import { RouteRowView } from './RouteRowView';
 
 const TWO_COLUMNS_FROM = 960;
+const ROWS_IN_SIGHT = 8;
 
 const renderRow = ({ item }: { item: RouteRow }): ReactElement => <RouteRowView row={item} />;
 const keyOf = (row: RouteRow): string => row.key;
@@ -41,7 +42,9 @@ export function HomeScreen(): ReactElement {
                 <FirstSteps />
               </>
             }
-            ListFooterComponent={isWide ? null : <AtAGlance />}
+            ListFooterComponent={
+              isWide ? null : <AtAGlance isInSight={rows.length < ROWS_IN_SIGHT} />
+            }
           />
         </View>
         {isWide && (
