@@ -21,7 +21,6 @@ const TABS: { route: string; label: string; icon: IconName; activeIcon: IconName
 const EQUAL_TABS_WIDTH = 360;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  usePreloadedTabs(navigation, TABS);
   const hasRoom = useWindowDimensions().width >= roomForText(EQUAL_TABS_WIDTH);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -52,8 +51,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           );
         })}
       </View>
+      <Preloader navigation={navigation} />
     </View>
   );
+}
+
+/** Apart from the bar, which would be drawn again whenever a screen covers or uncovers it. */
+function Preloader({ navigation }: Pick<BottomTabBarProps, 'navigation'>): null {
+  usePreloadedTabs(navigation, TABS);
+  return null;
 }
 
 const styles = StyleSheet.create({

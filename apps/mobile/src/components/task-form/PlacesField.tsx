@@ -1,7 +1,7 @@
 // The places of a new task, with a flag on those that already have its template scheduled.
 import type { Place } from '@campus-safety/domain';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { SelectBox } from '@/components/form/SelectBox';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +21,11 @@ interface Props {
   onChange: (places: readonly Place[]) => void;
 }
 
-export function PlacesField({ form: { control }, places, onChange }: Props): ReactElement {
+export const PlacesField = memo(function PlacesField({
+  form: { control },
+  places,
+  onChange,
+}: Props): ReactElement {
   const buildings = useTable('buildings');
   const rooms = useTable('rooms');
   // As they were when the form opened, or saving would flag the very tasks that it adds.
@@ -112,4 +116,4 @@ export function PlacesField({ form: { control }, places, onChange }: Props): Rea
       )}
     </>
   );
-}
+});

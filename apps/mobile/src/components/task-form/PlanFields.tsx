@@ -1,6 +1,6 @@
 // Who does a task, when, and how often, with the dates that follow.
 import { repeatDates, type Repeat } from '@campus-safety/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
@@ -21,7 +21,11 @@ interface Props {
   datesAfter?: (dueDate: string, repeat: Repeat) => Iterable<string>;
 }
 
-export function PlanFields({ form, assigneeId, datesAfter = repeatDates }: Props): ReactElement {
+export const PlanFields = memo(function PlanFields({
+  form,
+  assigneeId,
+  datesAfter = repeatDates,
+}: Props): ReactElement {
   const { control } = form;
   const today = useToday();
   const [dueDate, repeat = 'none'] = useWatch({ control, name: ['due_date', 'repeat'] });
@@ -53,4 +57,4 @@ export function PlanFields({ form, assigneeId, datesAfter = repeatDates }: Props
       />
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 // A task's type, template and title. The title follows the template until it is typed over.
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { PickerField } from '@/components/form/PickerField';
@@ -12,7 +12,7 @@ import { useTable } from '@/hooks/useRecords';
 import { optionsOf, TASK_TYPE_LABELS } from '@/lib/labels';
 import type { TaskForm } from './task-form';
 
-export function WhatFields({ form }: { form: TaskForm }): ReactElement {
+export const WhatFields = memo(function WhatFields({ form }: { form: TaskForm }): ReactElement {
   const { control, getValues, setValue } = form;
   const templates = useTable('templates');
   const [type, templateId] = useWatch({ control, name: ['type', 'template_id'] });
@@ -51,4 +51,4 @@ export function WhatFields({ form }: { form: TaskForm }): ReactElement {
       <TextField control={control} name="title" label="Title" />
     </>
   );
-}
+});
