@@ -46,6 +46,8 @@ export async function writeAsOwner(
     const owner = await transaction.objectStore('values').get(OWNER_KEY);
     if (owner !== thisTab) throw new Error('Campus Safety is now open in another tab.');
     write(unwrap(transaction.objectStore(name)));
+    // Or the disk would wait until the page has heard back from every request.
+    transaction.commit();
   };
   await Promise.all([writeIfOwner(), transaction.done]);
 }

@@ -30,6 +30,14 @@ type Actions = z.output<typeof taskActions>;
 
 const CATCH_UP_REASON = 'Skipped to catch up';
 
+const NO_ACTIONS = taskActions.parse({});
+
+/** Most writes ask for none, and one form can make a thousand writes. */
+const actionsIn = (payload: Record<string, unknown>): Actions =>
+  Object.keys(payload).some(key => key in taskActions.shape)
+    ? parseOrRefuse(taskActions, payload)
+    : NO_ACTIONS;
+
 export function requireWorker(ledger: Ledger, task: Task): void {
   if (!mayWork(ledger.actor, task)) throw forbidden('This task is assigned to someone else.');
 }
@@ -108,7 +116,7 @@ function* actOnSeries(ledger: Ledger, finished: Task, edits: Edits, actions: Act
 export const taskRules: Rules<'tasks'> = {
   *upsert(ledger, existing) {
     if (!existing) requireManager(ledger, 'schedule tasks');
-    const actions = parseOrRefuse(taskActions, ledger.write.payload);
+    const actions = actionsIn(ledger.write.payload);
     if (!existing) return yield* act(ledger, yield* newTask(ledger), actions);
 
     const edits = editsIn(ledger.write.payload, existing);
