@@ -3,6 +3,9 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { List } from '../List';
 
+// FlashList draws again a frame after it loads, which could be after the test has ended.
+jest.useFakeTimers();
+
 const rooms = (data, props = {}) => (
   <List data={data} renderItem={({ item }) => <Text>{item}</Text>} {...props} />
 );
