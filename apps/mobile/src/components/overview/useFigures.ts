@@ -1,9 +1,9 @@
 // Overview's figures from the device's records, and the way to the list behind each.
 import { router } from 'expo-router';
-import memoizeOne from 'memoize-one';
 import { shallow } from 'zustand/shallow';
 import { useIsLoading, useTable } from '@/hooks/useRecords';
 import { useTimeZone, useToday } from '@/hooks/useSession';
+import { sessionMemo } from '@/lib/session-memo';
 import { figuresOf, type Figures } from './figures';
 
 export type FigureName = 'issues' | 'incidents' | 'completion' | 'overdue' | 'containers';
@@ -13,7 +13,7 @@ export const openFigure = (figure: FigureName, of?: string): void =>
   router.push(`/overview/${figure}${of ? `?of=${of}` : ''}`);
 
 /** Overview and the list opened from it share one count. */
-const latestFigures = memoizeOne(figuresOf, (asked, before) =>
+const latestFigures = sessionMemo(figuresOf, (asked, before) =>
   asked.every((part, index) => shallow(part, before[index]))
 );
 

@@ -8,9 +8,9 @@ import {
   type TaskType,
   type User,
 } from '@campus-safety/domain';
-import memoizeOne from 'memoize-one';
 import { searchWords } from '@/components/ui/options';
 import { placeLabel } from '@/lib/places';
+import { sessionMemo } from '@/lib/session-memo';
 import type { Entry } from './entries';
 
 export type StatusFilter = TaskStatus | 'overdue';
@@ -50,7 +50,7 @@ function searchText({ task, assigneeId }: Entry, { buildings, rooms, users }: Di
 }
 
 /** Kept from one keystroke to the next. */
-const searchTexts = memoizeOne((entries: readonly Entry[], directory: Directory): string[] =>
+const searchTexts = sessionMemo((entries: readonly Entry[], directory: Directory): string[] =>
   entries.map(entry => searchText(entry, directory))
 );
 
