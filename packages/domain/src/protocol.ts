@@ -5,7 +5,7 @@ import { canonicalTimeZone } from './calendar';
 import { LIMITS } from './limits';
 import type { RefusalBody } from './refusal';
 import { RESOURCES, type Change, type Resource } from './resources';
-import { id, optionalText, requiredText, timestamp } from './schemas/fields';
+import { id, optionalText, requiredText, timestamp, tooLong } from './schemas/fields';
 import type { Institution, User } from './schemas/users';
 
 const EMAIL_FORM = 'Enter an e-mail address, such as name@university.edu.';
@@ -18,10 +18,7 @@ const email = z
   .pipe(z.email(EMAIL_FORM));
 
 const password = (message: string, min: number) =>
-  z
-    .string(message)
-    .min(min, message)
-    .max(LIMITS.passwordLength, `Use at most ${LIMITS.passwordLength} characters.`);
+  z.string(message).min(min, message).max(LIMITS.passwordLength, tooLong(LIMITS.passwordLength));
 
 const newPassword = password(
   `Use at least ${LIMITS.passwordMinLength} characters.`,
@@ -69,9 +66,16 @@ export interface InviteAnswer {
 
 export const recordId = id('The id must be a UUID.');
 
+const NEEDS_ID = 'Each item needs an id.';
+
 export const writeSchema = z.object({
   /** The idempotency key. Record ids derive from it, which needs well-formed text. */
-  id: requiredText('Each item needs an id.').regex(/^[ -~]*$/, 'Use plain ASCII in an id.'),
+  id: z
+    .string(NEEDS_ID)
+    .trim()
+    .min(1, NEEDS_ID)
+    .max(LIMITS.nameLength, tooLong(LIMITS.nameLength))
+    .regex(/^[ -~]*$/, 'Use plain ASCII in an id.'),
   entity: z.enum(RESOURCES, 'There is no such resource.'),
   op: z.enum(['upsert', 'delete'], 'The op must be upsert or delete.'),
   record_id: recordId,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { canvas, newId, openCampus, PASSWORD, tokenOf } from './support/campus';
+import { canvas, item, newId, openCampus, PASSWORD, tokenOf } from './support/campus';
 import { addOneOfEach, routeCollector } from './support/samples';
 
 const RUNS = Number(process.env.FUZZ_RUNS ?? 3000);
@@ -202,4 +202,19 @@ test('a NUL pasted into a name is dropped', async () => {
   });
   expect(institution.name).toBe('Sample College');
   expect((await put(manager, 'buildings', { name: 'Annex\0', code: 'ANX' })).name).toBe('Annex');
+});
+
+test('a note of nothing but a NUL is no note', async () => {
+  const { put, status, manager, technician, incident } = await openCampus();
+  const { id } = await put(technician, 'incidents', incident());
+  const close = review_note =>
+    status(manager, 'PUT', `/incidents/${id}`, { status: 'closed', review_note });
+  expect(await close('\0 ')).toBe(400);
+  expect(await close('Guard fitted')).toBe(200);
+});
+
+test('a NUL in an idempotency key is refused, since dropping it would merge two keys', async () => {
+  const { status, technician, issue } = await openCampus();
+  const items = [{ ...item('issues', newId(), issue()), id: 'a\0b' }];
+  expect(await status(technician, 'POST', '/sync/push', { items })).toBe(400);
 });

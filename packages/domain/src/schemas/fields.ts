@@ -10,7 +10,7 @@ export interface Stamped {
   updated_at: string;
 }
 
-const tooLong = (max: number): string => `Use at most ${max} characters.`;
+export const tooLong = (max: number): string => `Use at most ${max} characters.`;
 
 const blankToNull = (value: unknown): unknown =>
   value === undefined || (typeof value === 'string' && value.trim() === '') ? null : value;
@@ -30,7 +30,8 @@ export const text = (max: number) => typedText('Enter text.').max(max, tooLong(m
 export const requiredText = (message: string, max: number = LIMITS.nameLength) =>
   typedText(message).min(1, message).max(max, tooLong(max));
 
-export const optionalText = (max: number = LIMITS.nameLength) => optional(text(max));
+export const optionalText = (max: number = LIMITS.nameLength) =>
+  optional(text(max)).overwrite(typed => typed || null);
 
 const isPlausibleYear = (value: string): boolean => value >= '1900' && value < '2200';
 
