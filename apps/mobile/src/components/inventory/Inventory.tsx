@@ -1,7 +1,9 @@
 // The chemical inventory: its containers, searched and filtered.
+import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { FilterChips } from '@/components/records/FilterChips';
 import { RecordList } from '@/components/records/RecordList';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Notice } from '@/components/ui/Notice';
 import { SearchPill } from '@/components/ui/SearchPill';
@@ -15,10 +17,10 @@ import { usePlaceLabel } from '@/hooks/useNames';
 import { countOf } from '@/lib/format';
 import { EXPIRY_LABELS, hazardLabel } from './container-labels';
 import { ContainerCard } from './ContainerCard';
-import { ADD_CONTAINER, InventoryActions } from './InventoryActions';
 import { InventoryFilterSheet } from './InventoryFilterSheet';
 
 const STANDING_LABELS = { ...EXPIRY_LABELS, disposed: { label: 'Disposed' } };
+const ADD = { label: 'Add container', onPress: () => router.push('/container-form') };
 
 export function Inventory(): ReactElement {
   const [filters, change] = useInventoryFilters();
@@ -29,12 +31,22 @@ export function Inventory(): ReactElement {
   const viewKey = JSON.stringify(filters);
   const isFiltered = viewKey !== JSON.stringify(NO_FILTERS);
 
-  const openFilters = useCallback((): void => setFiltering(true), []);
   const show = useCallback(
     (standing: InventoryFilters['standing']): void => change({ standing }),
     [change]
   );
 
+  const actions = (
+    <>
+      <IconButton
+        icon="filter"
+        label="Filters"
+        count={inForce.length}
+        onPress={() => setFiltering(true)}
+      />
+      <IconButton icon="add" variant="primary" {...ADD} />
+    </>
+  );
   const toolbar = (
     <>
       <SearchPill
@@ -59,7 +71,7 @@ export function Inventory(): ReactElement {
     <ListScreen
       title="Inventory"
       subtitle={[countOf(containers.length, 'container'), ...inForce].join(' · ')}
-      actions={<InventoryActions filtersInForce={inForce.length} onFilter={openFilters} />}
+      actions={actions}
       toolbar={toolbar}
     >
       <RecordList
@@ -67,7 +79,7 @@ export function Inventory(): ReactElement {
         card={container => <ContainerCard container={container} />}
         viewKey={viewKey}
         header={header}
-        empty={{ icon: 'flask', title: 'No containers in stock', action: ADD_CONTAINER }}
+        empty={{ icon: 'flask', title: 'No containers in stock', action: ADD }}
         onClearFilters={isFiltered ? () => change(NO_FILTERS) : undefined}
       />
       {isFiltering && (
