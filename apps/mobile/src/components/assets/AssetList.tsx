@@ -3,9 +3,10 @@ import type { AssetType } from '@campus-safety/domain';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FilterChips } from '@/components/records/FilterChips';
-import { RecordList } from '@/components/records/RecordList';
+import { WhyEmpty } from '@/components/records/WhyEmpty';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { List } from '@/components/ui/List';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Notice } from '@/components/ui/Notice';
 import { PickerSheet } from '@/components/ui/PickerSheet';
@@ -13,6 +14,7 @@ import { Row } from '@/components/ui/Row';
 import { useBuildingOptions } from '@/hooks/useNames';
 import { useNearest, type Nearest } from '@/hooks/useNearest';
 import { useTable } from '@/hooks/useRecords';
+import { syncNow } from '@/hooks/useSync';
 import { useTableInView } from '@/hooks/useTableInView';
 import { distancesFrom, orderAssets } from '@/lib/asset-order';
 import { countOf } from '@/lib/format';
@@ -80,13 +82,21 @@ export function AssetList(): ReactElement {
       actions={<IconButton icon="add" variant="primary" {...ADD} />}
       toolbar={toolbar}
     >
-      <RecordList
-        items={items}
-        card={asset => <AssetCard asset={asset} distances={distances} />}
+      <List
         viewKey={`${type} ${buildingId} ${status}`}
+        data={items}
+        keyExtractor={asset => asset.id}
+        renderItem={({ item }) => <AssetCard asset={item} distances={distances} />}
+        onRefresh={syncNow}
         header={note ? <Notice icon="navigate" message={note} /> : null}
-        empty={{ icon: 'medkit', title: 'No safety assets yet', action: ADD }}
-        onClearFilters={type || building ? clear : undefined}
+        empty={
+          <WhyEmpty
+            icon="medkit"
+            title="No safety assets yet"
+            action={ADD}
+            onClearFilters={type || building ? clear : undefined}
+          />
+        }
       />
       {isPicking && (
         <PickerSheet

@@ -2,18 +2,20 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { FilterChips } from '@/components/records/FilterChips';
-import { RecordList } from '@/components/records/RecordList';
+import { WhyEmpty } from '@/components/records/WhyEmpty';
 import { IconButton } from '@/components/ui/IconButton';
+import { List } from '@/components/ui/List';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Notice } from '@/components/ui/Notice';
 import { SearchPill } from '@/components/ui/SearchPill';
+import { usePlaceLabel } from '@/hooks/useNames';
 import {
   NO_FILTERS,
   useInventory,
   useInventoryFilters,
   type InventoryFilters,
 } from '@/hooks/useInventory';
-import { usePlaceLabel } from '@/hooks/useNames';
+import { syncNow } from '@/hooks/useSync';
 import { countOf } from '@/lib/format';
 import { EXPIRY_LABELS, hazardLabel } from './container-labels';
 import { ContainerCard } from './ContainerCard';
@@ -74,13 +76,21 @@ export function Inventory(): ReactElement {
       actions={actions}
       toolbar={toolbar}
     >
-      <RecordList
-        items={containers}
-        card={container => <ContainerCard container={container} />}
+      <List
         viewKey={viewKey}
+        data={containers}
+        keyExtractor={container => container.id}
+        renderItem={({ item }) => <ContainerCard container={item} />}
+        onRefresh={syncNow}
         header={header}
-        empty={{ icon: 'flask', title: 'No containers in stock', action: ADD }}
-        onClearFilters={isFiltered ? () => change(NO_FILTERS) : undefined}
+        empty={
+          <WhyEmpty
+            icon="flask"
+            title="No containers in stock"
+            action={ADD}
+            onClearFilters={isFiltered ? () => change(NO_FILTERS) : undefined}
+          />
+        }
       />
       {isFiltering && (
         <InventoryFilterSheet

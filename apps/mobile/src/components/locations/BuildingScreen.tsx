@@ -11,12 +11,12 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { List } from '@/components/ui/List';
 import { matchingOptions, MOST_WITHOUT_SEARCH } from '@/components/ui/options';
 import { Row } from '@/components/ui/Row';
 import { RowCard } from '@/components/ui/RowCard';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ShortList } from '@/components/ui/ShortList';
 import { useRoomOptions } from '@/hooks/useNames';
 import { syncNow } from '@/hooks/useSync';
 import { goBack } from '@/lib/navigation';
@@ -95,7 +95,8 @@ function BuildingRooms({ building }: { building: Building }): ReactElement {
         />
       }
     >
-      <List
+      <ShortList
+        screenful={7}
         data={shown}
         keyExtractor={room => room.value}
         onRefresh={syncNow}

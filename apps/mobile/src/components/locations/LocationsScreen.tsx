@@ -4,11 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { List } from '@/components/ui/List';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { matchingOptions } from '@/components/ui/options';
 import { RowCard } from '@/components/ui/RowCard';
 import { SearchPill } from '@/components/ui/SearchPill';
+import { ShortList } from '@/components/ui/ShortList';
 import { useBuildingOptions } from '@/hooks/useNames';
 import { useTable } from '@/hooks/useRecords';
 import { syncNow } from '@/hooks/useSync';
@@ -50,7 +50,8 @@ export function LocationsScreen(): ReactElement {
         hasAny && <SearchPill label="Search buildings" value={query} onChangeText={setQuery} />
       }
     >
-      <List
+      <ShortList
+        screenful={9}
         data={matchingOptions(buildings, query)}
         extraData={rooms}
         keyExtractor={building => building.value}

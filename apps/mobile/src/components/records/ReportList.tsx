@@ -7,15 +7,17 @@ import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListScreen } from '@/components/ui/ListScreen';
+import { ShortList } from '@/components/ui/ShortList';
 import { Text } from '@/components/ui/Text';
 import { useHistory } from '@/hooks/useHistory';
 import { useTable } from '@/hooks/useRecords';
+import { syncNow } from '@/hooks/useSync';
 import { countOf } from '@/lib/format';
 import type { Labels } from '@/lib/labels';
 import { newestFirst } from '@/lib/natural-order';
 import { spacing } from '@/theme/tokens';
 import { FilterChips } from './FilterChips';
-import { RecordList } from './RecordList';
+import { WhyEmpty } from './WhyEmpty';
 
 interface Props<R extends 'issues' | 'incidents'> {
   resource: R;
@@ -73,13 +75,21 @@ export function ReportList<R extends 'issues' | 'incidents'>({
         <FilterChips label="Status" labels={statusLabels} value={status} onSelect={setStatus} />
       }
     >
-      <RecordList
-        items={items}
-        card={card}
+      <ShortList
+        screenful={7}
         viewKey={String(status)}
-        empty={{ icon, title: `No ${resource} to show`, action: add }}
-        onClearFilters={status ? () => setStatus(null) : undefined}
-        footer={status === null || status === 'closed' ? footer : null}
+        data={items}
+        renderItem={({ item }) => card(item)}
+        onRefresh={syncNow}
+        empty={
+          <WhyEmpty
+            icon={icon}
+            title={`No ${resource} to show`}
+            action={add}
+            onClearFilters={status ? () => setStatus(null) : undefined}
+          />
+        }
+        ListFooterComponent={status === null || status === 'closed' ? footer : null}
       />
     </ListScreen>
   );

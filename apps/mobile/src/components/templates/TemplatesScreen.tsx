@@ -6,9 +6,9 @@ import { SyncBadge } from '@/components/sync/SyncBadge';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { List } from '@/components/ui/List';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { RowCard } from '@/components/ui/RowCard';
+import { ShortList } from '@/components/ui/ShortList';
 import { useTable } from '@/hooks/useRecords';
 import { saveRecord, useAction } from '@/hooks/useSave';
 import { syncNow } from '@/hooks/useSync';
@@ -65,7 +65,8 @@ export function TemplatesScreen(): ReactElement {
         )
       }
     >
-      <List
+      <ShortList
+        screenful={9}
         data={shown}
         keyExtractor={template => template.id}
         onRefresh={syncNow}

@@ -4,12 +4,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
 import { ManagerScreen } from '@/components/ui/ManagerScreen';
 import { matchingOptions } from '@/components/ui/options';
 import { Row } from '@/components/ui/Row';
 import { RowCard } from '@/components/ui/RowCard';
 import { SearchPill } from '@/components/ui/SearchPill';
+import { ShortList } from '@/components/ui/ShortList';
 import { StatTile } from '@/components/ui/StatTile';
 import { useTable } from '@/hooks/useRecords';
 import { syncNow } from '@/hooks/useSync';
@@ -63,7 +63,8 @@ export function UsersScreen(): ReactElement {
         <Button label="Invite" icon="person-add" variant="onTealQuiet" compact onPress={invite} />
       }
     >
-      <List
+      <ShortList
+        screenful={6}
         data={shown}
         keyExtractor={user => user.id}
         onRefresh={syncNow}
