@@ -2,11 +2,17 @@
 import { normaliseCas, type Container } from '@campus-safety/domain';
 import Fuse from 'fuse.js';
 import { compareText, naturalKey, sortedBy } from './natural-order';
+import { textScan, type TextScan } from './text-scan';
 
 /** A distinct name, in lower case, or CAS number, and the containers that bear it. */
 interface Term {
   text: string;
   containers: Container[];
+}
+
+interface Index {
+  terms: readonly Term[];
+  scan: TextScan;
 }
 
 export interface Found {
@@ -36,6 +42,11 @@ function termsOf(
   return [...terms.values()];
 }
 
+const indexOf = (terms: readonly Term[]): Index => ({
+  terms,
+  scan: textScan(terms.map(({ text }) => text)),
+});
+
 function containersOf(terms: readonly Term[]): Container[] {
   const containers: Container[] = [];
   for (const term of terms) for (const container of term.containers) containers.push(container);
@@ -43,9 +54,12 @@ function containersOf(terms: readonly Term[]): Container[] {
 }
 
 /** The terms that hold every word: the exact one, those that start with the query, then the rest. */
-function plainMatches(terms: readonly Term[], query: string): Term[] {
-  const words = query.split(' ');
-  const matches = terms.filter(({ text }) => words.every(word => text.includes(word)));
+function plainMatches({ terms, scan }: Index, query: string): Term[] {
+  const [firstWord = query, ...others] = query.split(' ');
+  const counts = scan([firstWord]);
+  const matches = terms.filter(
+    ({ text }, position) => counts[position] === 1 && others.every(word => text.includes(word))
+  );
   return [
     ...matches.filter(({ text }) => text === query),
     ...matches.filter(({ text }) => text !== query && text.startsWith(query)),
@@ -53,15 +67,15 @@ function plainMatches(terms: readonly Term[], query: string): Term[] {
   ];
 }
 
-function fuzzyMatches(terms: readonly Term[], typed: string): Term[] {
+function fuzzyMatches({ terms, scan }: Index, typed: string): Term[] {
   const query = typed.slice(0, LONGEST_FUZZY_QUERY);
   const pairs = [...query].slice(1).map((letter, index) => query[index] + letter);
+  const counts = scan(pairs);
   const candidates: { term: Term; shared: number }[] = [];
-  for (const term of terms) {
-    let shared = 0;
-    for (const pair of pairs) if (term.text.includes(pair)) shared += 1;
+  terms.forEach((term, position) => {
+    const shared = counts[position] ?? 0;
     if (shared * 3 >= pairs.length) candidates.push({ term, shared });
-  }
+  });
   const likeliest = candidates
     .sort((a, b) => b.shared - a.shared || a.term.text.length - b.term.text.length)
     .slice(0, MOST_FUZZY_CANDIDATES)
@@ -93,18 +107,18 @@ export function containerSearch(containers: readonly Container[]): (typed: strin
   );
   for (const name of names) name.containers.sort(soonestExpiry);
   const all = containersOf(names);
-  const casTerms = termsOf(all, container => container.cas);
+  const nameIndex = indexOf(names);
+  const casIndex = indexOf(termsOf(all, container => container.cas));
 
   return typed => {
     const query = typed.trim().toLowerCase().replace(/\s+/g, ' ');
     if (query === '') return { containers: all, isApproximate: false };
     const cas = asCas(query);
-    const numbers = cas === null ? [] : casTerms;
-    const byCas = containersOf(plainMatches(numbers, cas ?? query));
-    const byName = containersOf(plainMatches(names, query));
+    const byCas = cas === null ? [] : containersOf(plainMatches(casIndex, cas));
+    const byName = containersOf(plainMatches(nameIndex, query));
     const plain = byCas.length > 0 ? [...new Set([...byCas, ...byName])] : byName;
     if (plain.length > 0) return { containers: plain, isApproximate: false };
-    const close = cas === null ? fuzzyMatches(names, query) : fuzzyMatches(numbers, cas);
+    const close = cas === null ? fuzzyMatches(nameIndex, query) : fuzzyMatches(casIndex, cas);
     return { containers: containersOf(close), isApproximate: true };
   };
 }
