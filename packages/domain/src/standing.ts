@@ -55,14 +55,16 @@ export function completionThisMonth(
   timeZone: string
 ): MonthCompletion {
   const first = firstOfMonth(today);
+  const nextFirst = plusMonths(first, 1);
   const start = startOfDay(first, timeZone);
-  const end = startOfDay(plusMonths(first, 1), timeZone);
+  const end = startOfDay(nextFirst, timeZone);
   const submitted = inspections.filter(({ submitted_at: at }) => at && at >= start && at < end);
   const due = tasks.filter(
     task =>
       task.type === 'inspection' &&
       task.status !== 'cancelled' &&
-      firstOfMonth(task.due_date) === first
+      task.due_date >= first &&
+      task.due_date < nextFirst
   );
   const percent = due.length === 0 ? null : Math.round((100 * submitted.length) / due.length);
   return { submitted, due, percent };

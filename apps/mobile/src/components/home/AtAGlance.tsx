@@ -1,5 +1,5 @@
 // What Home shows beside the route: quick actions, two counts, and the user's open issues.
-import { expiryFlagOn, isOpenIssue, NEAR_EXPIRY_DAYS } from '@campus-safety/domain';
+import { isOpenIssue, NEAR_EXPIRY_DAYS } from '@campus-safety/domain';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsLoading } from '@/hooks/useRecords';
 import { useCurrentUser, useToday } from '@/hooks/useSession';
 import { useTableInView } from '@/hooks/useTableInView';
+import { expiringAmong } from '@/lib/expiring';
 import { formatCount } from '@/lib/format';
 import { newestFirst } from '@/lib/natural-order';
 import { spacing } from '@/theme/tokens';
@@ -35,30 +36,20 @@ export function AtAGlance({ isInSight = true }: { isInSight?: boolean }): ReactE
 function ExpiryCounts(): ReactElement {
   const containers = useTableInView('containers');
   const today = useToday();
-  const isLoading = useIsLoading();
-  const counts = useMemo(() => {
-    if (isLoading) return undefined;
-    const flagOf = expiryFlagOn(today);
-    const tally = { near_expiry: 0, expired: 0 };
-    for (const container of containers.all()) {
-      const flag = flagOf(container);
-      if (flag) tally[flag] += 1;
-    }
-    return tally;
-  }, [containers, today, isLoading]);
+  const expiring = useIsLoading() ? undefined : expiringAmong(containers.all(), today);
   return (
     <Row gap="md">
       <StatTile
         icon="hourglass"
         tone="amber"
-        value={counts ? formatCount(counts.near_expiry) : '…'}
+        value={expiring ? formatCount(expiring.near_expiry.length) : '…'}
         label={`Containers expiring within ${NEAR_EXPIRY_DAYS} days`}
         onPress={() => router.navigate('/inventory?expiry=near_expiry')}
       />
       <StatTile
         icon="flask"
         tone="red"
-        value={counts ? formatCount(counts.expired) : '…'}
+        value={expiring ? formatCount(expiring.expired.length) : '…'}
         label="Containers expired"
         onPress={() => router.navigate('/inventory?expiry=expired')}
       />

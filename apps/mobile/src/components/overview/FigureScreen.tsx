@@ -23,6 +23,7 @@ import { useTimeZone } from '@/hooks/useSession';
 import { syncNow } from '@/hooks/useSync';
 import { countOf, formatMoment } from '@/lib/format';
 import { SEVERITY_LABELS } from '@/lib/labels';
+import { newestFirst, sortedBy } from '@/lib/natural-order';
 import { RECENT_DAYS } from './figures';
 import { useFigures, type FigureName } from './useFigures';
 
@@ -71,8 +72,9 @@ export function FigureScreen(): ReactElement {
   }
   if (figure === 'containers' && (of === 'expired' || of === 'near_expiry')) {
     const title = of === 'expired' ? 'Expired containers' : `Expiring in ${NEAR_EXPIRY_DAYS} days`;
+    const soonestFirst = sortedBy(figures.expiring[of], container => container.expiry_date ?? '');
     return (
-      <Counted title={title} noun="container" records={figures.expiring[of]}>
+      <Counted title={title} noun="container" records={soonestFirst}>
         {container => <ContainerCard container={container} />}
       </Counted>
     );
@@ -125,11 +127,15 @@ function CompletionLists({ submitted, due }: MonthCompletion): ReactElement {
     toolbar: <ChipGroup label="Show" options={options} value={shown} onSelect={setShown} />,
   };
   return shown === 'due' ? (
-    <Counted {...frame} noun="task" records={due}>
+    <Counted {...frame} noun="task" records={sortedBy(due, task => task.due_date)}>
       {task => <TaskCard task={task} />}
     </Counted>
   ) : (
-    <Counted {...frame} noun="inspection" records={submitted}>
+    <Counted
+      {...frame}
+      noun="inspection"
+      records={newestFirst(submitted, each => each.submitted_at ?? '')}
+    >
       {inspection => <SubmittedCard inspection={inspection} />}
     </Counted>
   );

@@ -1,20 +1,18 @@
 // What Overview counts. A figure is the length of one of these lists, and opens that same list.
 import {
   completionThisMonth,
-  expiryFlagOn,
   isOpenIssue,
   isOverdue,
   plusDays,
   SEVERITIES,
   startOfDay,
-  type Container,
-  type ExpiryFlag,
   type Incident,
   type Issue,
   type MonthCompletion,
   type Severity,
   type Task,
 } from '@campus-safety/domain';
+import { expiringAmong, type Expiring } from '@/lib/expiring';
 import { newestFirst, sortedBy } from '@/lib/natural-order';
 import type { Tables } from '@/services/sync/table';
 
@@ -27,7 +25,7 @@ export interface Figures {
   completion: MonthCompletion;
   /** By assignee, the most overdue tasks first. */
   overdue: Map<string, Task[]>;
-  expiring: Record<ExpiryFlag, Container[]>;
+  expiring: Expiring;
 }
 
 export type CountedTables = Pick<
@@ -49,14 +47,6 @@ function overdueByPerson(tasks: readonly Task[], today: string): Figures['overdu
 export function figuresOf(tables: CountedTables, today: string, timeZone: string): Figures {
   const open = newestFirst(tables.issues.all().filter(isOpenIssue), issue => issue.created_at);
   const since = startOfDay(plusDays(today, 1 - RECENT_DAYS), timeZone);
-  const flagOf = expiryFlagOn(today);
-  const flagged = sortedBy(tables.containers.all().filter(flagOf), each => each.expiry_date ?? '');
-  const { submitted, due, percent } = completionThisMonth(
-    tables.tasks.all(),
-    tables.inspections.all(),
-    today,
-    timeZone
-  );
   return {
     openIssues: Object.fromEntries(
       SEVERITIES.map(severity => [severity, open.filter(issue => issue.severity === severity)])
@@ -65,15 +55,8 @@ export function figuresOf(tables: CountedTables, today: string, timeZone: string
       tables.incidents.all().filter(incident => incident.occurred_at >= since),
       incident => incident.occurred_at
     ),
-    completion: {
-      percent,
-      submitted: newestFirst(submitted, inspection => inspection.submitted_at ?? ''),
-      due: sortedBy(due, task => task.due_date),
-    },
+    completion: completionThisMonth(tables.tasks.all(), tables.inspections.all(), today, timeZone),
     overdue: overdueByPerson(tables.tasks.all(), today),
-    expiring: {
-      expired: flagged.filter(container => flagOf(container) === 'expired'),
-      near_expiry: flagged.filter(container => flagOf(container) === 'near_expiry'),
-    },
+    expiring: expiringAmong(tables.containers.all(), today),
   };
 }
