@@ -53,7 +53,6 @@ export function LocationsScreen(): ReactElement {
       <ShortList
         screenful={9}
         data={matchingOptions(buildings, query)}
-        extraData={rooms}
         keyExtractor={building => building.value}
         onRefresh={syncNow}
         empty={empty}

@@ -11,14 +11,14 @@ interface Props<Item> extends ListFrameProps, Omit<FlashListProps<Item>, 'onRefr
 
 // FlashList would otherwise hold its place, and a record added at the top would land out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
-/** How far beyond the screen rows are drawn. A search or filter draws every one of them again. */
-const DRAW_DISTANCE = { atRest: 40, onceScrolled: 250 };
+/** How far beyond the screen rows are drawn: at least past a gap, so that Tab finds a next row. */
+const DRAW_DISTANCE = { atTop: 8, scrolled: 250 };
 
 /** A screenful at once. Two rows at a time, the default, costs a layout for each pair. */
 const FIRST_ROWS = { initialDrawBatchSize: 8 };
 
 /** FlashList lays out every row that it is given, so it is given more as it is scrolled. */
-const ROWS_AT_A_TIME = 200;
+const ROWS_AT_A_TIME = 100;
 
 export function List<Item>({
   data,
@@ -29,12 +29,16 @@ export function List<Item>({
   ListFooterComponent,
   ...rest
 }: Props<Item>): ReactElement {
-  const frame = useListFrame<FlashListRef<Item>>({ viewKey, onRefresh, header, empty });
+  const { frame, isScrolled } = useListFrame<FlashListRef<Item>>({
+    viewKey,
+    onRefresh,
+    header,
+    empty,
+  });
   const [reached, setReached] = useState({ viewKey, rows: ROWS_AT_A_TIME });
   const rows = reached.viewKey === viewKey ? reached.rows : ROWS_AT_A_TIME;
   const given = useMemo(() => data.slice(0, rows), [data, rows]);
   const hasMore = rows < data.length;
-  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCE.atRest);
   return (
     <FlashList
       {...frame}
@@ -42,8 +46,7 @@ export function List<Item>({
       onEndReached={() => hasMore && setReached({ viewKey, rows: rows + ROWS_AT_A_TIME })}
       onEndReachedThreshold={4}
       CellRendererComponent={ListCell}
-      drawDistance={drawDistance}
-      onScroll={() => setDrawDistance(DRAW_DISTANCE.onceScrolled)}
+      drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
       overrideProps={FIRST_ROWS}
       ListFooterComponent={hasMore ? null : ListFooterComponent}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}

@@ -1,27 +1,45 @@
 // A list that seldom passes a few hundred rows. It draws its first screenful in one pass, where
 // `List` measures its way there, but it does not recycle its rows.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import { useListFrame, type ListFrameProps } from './useListFrame';
 
-interface Props<Item> extends ListFrameProps, Omit<FlatListProps<Item>, 'onRefresh'> {
+type RenderItem<Item> = (row: { item: Item }) => ReactElement;
+
+interface Props<Item>
+  extends ListFrameProps, Omit<FlatListProps<Item>, 'onRefresh' | 'renderItem'> {
   /** How many rows fill a phone's screen. */
   screenful: number;
+  renderItem: RenderItem<Item>;
 }
 
-/** The one in sight, and two above and below. */
-const SCREENS_DRAWN = 5;
+/** Always more than the one in sight, so that Tab finds a next row. */
+const SCREENS_DRAWN = { atTop: 1.1, scrolled: 5 };
+
+function DrawnRow<Item>({ item, render }: { item: Item; render: RenderItem<Item> }): ReactElement {
+  return render({ item });
+}
+
+/** FlatList draws every row again whenever it adds one. */
+const KeptRow = memo(DrawnRow) as typeof DrawnRow;
 
 export function ShortList<Item>({
   screenful,
+  renderItem,
   viewKey,
   onRefresh,
   header,
   empty,
   ...rest
 }: Props<Item>): ReactElement {
-  const frame = useListFrame<FlatList<Item>>({ viewKey, onRefresh, header, empty });
+  const { frame, isScrolled } = useListFrame<FlatList<Item>>({ viewKey, onRefresh, header, empty });
   return (
-    <FlatList {...frame} initialNumToRender={screenful} windowSize={SCREENS_DRAWN} {...rest} />
+    <FlatList
+      {...frame}
+      renderItem={({ item }) => <KeptRow item={item} render={renderItem} />}
+      initialNumToRender={screenful}
+      windowSize={isScrolled ? SCREENS_DRAWN.scrolled : SCREENS_DRAWN.atTop}
+      {...rest}
+    />
   );
 }

@@ -1,5 +1,5 @@
 // What every list has: the screen's gutters, gaps, pull to refresh, a header and an empty state.
-import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type FlatListProps } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { PullToRefresh } from './PullToRefresh';
@@ -22,6 +22,7 @@ type Frame<List> = { ref: RefObject<List | null>; ItemSeparatorComponent: typeof
   | 'ListHeaderComponentStyle'
   | 'ListEmptyComponent'
   | 'refreshControl'
+  | 'onScroll'
   | 'keyboardShouldPersistTaps'
   | 'contentContainerStyle'
 >;
@@ -30,21 +31,24 @@ function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
 
+/** Until it is scrolled, a list should draw only what is in sight: opening and searching wait on it. */
 export function useListFrame<List extends Scroller>({
   viewKey,
   onRefresh,
   header,
   empty,
-}: ListFrameProps): Frame<List> {
+}: ListFrameProps): { frame: Frame<List>; isScrolled: boolean } {
   const ref = useRef<List>(null);
+  const [isScrolled, setScrolled] = useState(false);
   const shownKey = useRef(viewKey);
   useEffect(() => {
     // A list opens at its top, and scrolling there would force a layout.
     if (shownKey.current !== viewKey) ref.current?.scrollToOffset({ offset: 0, animated: false });
     shownKey.current = viewKey;
   }, [viewKey]);
-  return {
+  const frame: Frame<List> = {
     ref,
+    onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0),
     ItemSeparatorComponent: Gap,
     ListHeaderComponent: header,
     ListHeaderComponentStyle: styles.header,
@@ -53,6 +57,7 @@ export function useListFrame<List extends Scroller>({
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: styles.content,
   };
+  return { frame, isScrolled };
 }
 
 const styles = StyleSheet.create({
