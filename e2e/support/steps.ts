@@ -62,7 +62,7 @@ export async function press(control: Locator, key = 'Enter'): Promise<void> {
   await keyboard.press(key);
 }
 
-/** Of these titles, those on screen from top to bottom: a recycled list's DOM is in no order. */
+/** Of these titles, those on screen from top to bottom. */
 export async function titlesInOrder(page: Page, titles: string[]): Promise<string[]> {
   const placed: { title: string; top: number }[] = [];
   for (const title of titles) {
