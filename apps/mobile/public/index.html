@@ -33,6 +33,12 @@
       #root [aria-hidden='true']:has([role='main']) {
         visibility: hidden;
       }
+      /* What Icon.web.tsx draws. */
+      .glyph {
+        flex-shrink: 0;
+        font-family: ionicons;
+        user-select: none;
+      }
       /* What Touchable.web.tsx draws: a shade over any ground, on hover and press. */
       [data-touchable]:not([aria-disabled='true']) {
         cursor: pointer;

@@ -2,7 +2,6 @@
 import type { Building } from '@campus-safety/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { WithRecord } from '@/components/records/WithRecord';
 import { LastUpdated } from '@/components/sync/LastUpdated';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -20,7 +19,6 @@ import { ShortList } from '@/components/ui/ShortList';
 import { useRoomOptions } from '@/hooks/useNames';
 import { syncNow } from '@/hooks/useSync';
 import { goBack } from '@/lib/navigation';
-import { spacing } from '@/theme/tokens';
 import { PlaceRejection } from './Holders';
 import { useDeletePlace } from './useDeletePlace';
 
@@ -103,7 +101,6 @@ function BuildingRooms({ building }: { building: Building }): ReactElement {
         header={header}
         empty={empty}
         ListFooterComponent={<LastUpdated record={building} />}
-        ListFooterComponentStyle={styles.end}
         renderItem={({ item: room }) => (
           <RowCard
             title={room.label}
@@ -130,5 +127,3 @@ function BuildingRooms({ building }: { building: Building }): ReactElement {
     </DetailScreen>
   );
 }
-
-const styles = StyleSheet.create({ end: { paddingTop: spacing.lg } });

@@ -51,7 +51,7 @@ export function LocationsScreen(): ReactElement {
       }
     >
       <ShortList
-        screenful={9}
+        screenful={8}
         data={matchingOptions(buildings, query)}
         keyExtractor={building => building.value}
         onRefresh={syncNow}

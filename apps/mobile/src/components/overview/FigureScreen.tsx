@@ -18,6 +18,7 @@ import { List } from '@/components/ui/List';
 import { LoadingBlocks } from '@/components/ui/LoadingBlocks';
 import { ManagerScreen } from '@/components/ui/ManagerScreen';
 import { RowCard } from '@/components/ui/RowCard';
+import { ShortList } from '@/components/ui/ShortList';
 import { usePersonLabel, usePlaceLabel } from '@/hooks/useNames';
 import { useTimeZone } from '@/hooks/useSession';
 import { syncNow } from '@/hooks/useSync';
@@ -86,6 +87,8 @@ interface CountedProps<Item> {
   title: string;
   noun: string;
   records: readonly Item[];
+  /** A month's work, where the other figures count only what needs attention. */
+  isLong?: boolean;
   toolbar?: ReactNode;
   children: (record: Item) => ReactElement;
 }
@@ -94,9 +97,17 @@ function Counted<Item extends { id: string }>({
   title,
   noun,
   records,
+  isLong,
   toolbar,
   children,
 }: CountedProps<Item>): ReactElement {
+  const list = {
+    data: records,
+    keyExtractor: (record: Item) => record.id,
+    renderItem: ({ item }: { item: Item }) => children(item),
+    onRefresh: syncNow,
+    empty: <EmptyState icon="file-tray" title={`No ${noun}s to show`} />,
+  };
   return (
     <ManagerScreen
       title={title}
@@ -104,14 +115,7 @@ function Counted<Item extends { id: string }>({
       toolbar={toolbar}
       scroll={false}
     >
-      <List
-        key={noun}
-        data={records}
-        keyExtractor={record => record.id}
-        renderItem={({ item }) => children(item)}
-        onRefresh={syncNow}
-        empty={<EmptyState icon="file-tray" title={`No ${noun}s to show`} />}
-      />
+      {isLong ? <List key={noun} {...list} /> : <ShortList screenful={7} {...list} />}
     </ManagerScreen>
   );
 }
@@ -124,6 +128,7 @@ function CompletionLists({ submitted, due }: MonthCompletion): ReactElement {
   ];
   const frame = {
     title: 'Inspections this month',
+    isLong: true,
     toolbar: <ChipGroup label="Show" options={options} value={shown} onSelect={setShown} />,
   };
   return shown === 'due' ? (

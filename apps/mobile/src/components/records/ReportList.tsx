@@ -2,7 +2,6 @@
 import { RESOURCE_NOUNS, type Records } from '@campus-safety/domain';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,7 +14,6 @@ import { syncNow } from '@/hooks/useSync';
 import { countOf } from '@/lib/format';
 import type { Labels } from '@/lib/labels';
 import { newestFirst } from '@/lib/natural-order';
-import { spacing } from '@/theme/tokens';
 import { FilterChips } from './FilterChips';
 import { WhyEmpty } from './WhyEmpty';
 
@@ -47,24 +45,21 @@ export function ReportList<R extends 'issues' | 'incidents'>({
 
   const noun = RESOURCE_NOUNS[resource];
   const add = { label: `Report an ${noun}`, onPress: () => router.push(`/${noun}-form`) };
-  const footer = (
-    <View style={styles.footer}>
-      {!wantsOlder || older === 'loading' ? (
-        <Button
-          label={`Load older closed ${resource}`}
-          variant="text"
-          loading={wantsOlder}
-          onPress={() => setWantsOlder(true)}
-        />
-      ) : (
-        <Text variant="small" color="textSecondary" centered>
-          {older === 'loaded'
-            ? `There are no older ${resource}.`
-            : `Older ${resource} will load when you are back online.`}
-        </Text>
-      )}
-    </View>
-  );
+  const footer =
+    !wantsOlder || older === 'loading' ? (
+      <Button
+        label={`Load older closed ${resource}`}
+        variant="text"
+        loading={wantsOlder}
+        onPress={() => setWantsOlder(true)}
+      />
+    ) : (
+      <Text variant="small" color="textSecondary" centered>
+        {older === 'loaded'
+          ? `There are no older ${resource}.`
+          : `Older ${resource} will load when you are back online.`}
+      </Text>
+    );
   return (
     <ListScreen
       back
@@ -94,5 +89,3 @@ export function ReportList<R extends 'issues' | 'incidents'>({
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingTop: spacing.lg } });

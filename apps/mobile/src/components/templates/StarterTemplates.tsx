@@ -65,4 +65,4 @@ export function StarterTemplates(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.md, paddingTop: spacing.lg } });
+const styles = StyleSheet.create({ section: { gap: spacing.md, paddingTop: spacing.xs } });

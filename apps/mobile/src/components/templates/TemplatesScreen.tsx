@@ -66,7 +66,7 @@ export function TemplatesScreen(): ReactElement {
       }
     >
       <ShortList
-        screenful={9}
+        screenful={8}
         data={shown}
         keyExtractor={template => template.id}
         onRefresh={syncNow}

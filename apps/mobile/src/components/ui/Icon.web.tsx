@@ -1,19 +1,13 @@
 // An Ionicons glyph as one bare element. A list row has several, and a browser waits for the font
 // by itself.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { CSSProperties, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { colors } from '@/theme/tokens';
 import type { IconProps } from './Icon';
 
-const GLYPH: CSSProperties = {
-  fontFamily: Ionicons.getFontFamily(),
-  flexShrink: 0,
-  userSelect: 'none',
-};
-
 export function Icon({ name, size = 20, color = colors.textSecondary }: IconProps): ReactElement {
   return (
-    <span aria-hidden style={{ ...GLYPH, fontSize: size, color }}>
+    <span aria-hidden className="glyph" style={{ fontSize: size, color }}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </span>
   );

@@ -1,6 +1,8 @@
 // A list that may hold thousands of rows. It recycles them as it is scrolled or searched.
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme/tokens';
 import { ListCell } from './ListCell';
 import { useListFrame, type ListFrameProps } from './useListFrame';
 
@@ -19,6 +21,14 @@ const FIRST_ROWS = { initialDrawBatchSize: 8 };
 
 /** FlashList lays out every row that it is given, so it is given more as it is scrolled. */
 const ROWS_AT_A_TIME = 100;
+
+/** The same whichever rows it is told that it lies between. */
+const Gap = memo(
+  function Gap(): ReactElement {
+    return <View style={styles.gap} />;
+  },
+  () => true
+);
 
 export function List<Item>({
   data,
@@ -46,6 +56,8 @@ export function List<Item>({
       onEndReached={() => hasMore && setReached({ viewKey, rows: rows + ROWS_AT_A_TIME })}
       onEndReachedThreshold={4}
       CellRendererComponent={ListCell}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.header}
       drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
       overrideProps={FIRST_ROWS}
       ListFooterComponent={hasMore ? null : ListFooterComponent}
@@ -54,3 +66,8 @@ export function List<Item>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  gap: { height: spacing.md },
+});

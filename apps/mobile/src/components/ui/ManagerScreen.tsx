@@ -13,11 +13,15 @@ interface Props extends ScreenBodyProps {
   actions?: ReactNode;
 }
 
+/** Apart from the frame, which would be drawn again whenever a screen covers or uncovers it. */
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
+}
+
 export function ManagerScreen({ title, subtitle, actions, ...body }: Props): ReactElement {
-  const isFocused = useIsFocused();
   const header = (
     <>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <IconButton icon="chevron-back" label="Back" variant="onTeal" onPress={goBack} />
       <ScreenTitle title={title} subtitle={subtitle} variant="title" onTeal />
       {actions}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { surfaces } from '@/theme/surfaces';
 import { colors, spacing } from '@/theme/tokens';
 import { BannerSlot } from './BannerSlot';
-import { PullToRefresh } from './PullToRefresh';
+import { refreshControlFor } from './refresh-control';
 
 export interface ScreenBodyProps {
   /** True pads, spaces and scrolls the children. False suits a List, which scrolls itself. */
@@ -69,7 +69,7 @@ export function Screen({
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+            refreshControl={refreshControlFor(onRefresh)}
             contentContainerStyle={[column, styles.content]}
           >
             {children}

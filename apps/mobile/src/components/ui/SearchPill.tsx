@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { textSize } from '@/theme/text-scale';
 import { colors, radii, sizes, typography } from '@/theme/tokens';
+import { Icon } from './Icon';
 
 interface Props {
   /** The placeholder and the accessible name. */
@@ -14,6 +15,12 @@ interface Props {
 
 /** Without something in its place, an empty box keeps an unseen Clear in the keyboard's way. */
 const nothing = (): null => null;
+
+// Made once, since Paper draws its whole bar again at each keystroke.
+const SEARCH_ICON = <Icon name="search" size={24} color={colors.textMuted} />;
+const CLEAR_ICON = <Icon name="close-circle" size={24} color={colors.textMuted} />;
+const searchIcon = (): ReactElement => SEARCH_ICON;
+const clearIcon = (): ReactElement => CLEAR_ICON;
 
 export const SearchPill = memo(function SearchPill({
   label,
@@ -27,9 +34,8 @@ export const SearchPill = memo(function SearchPill({
       aria-label={label}
       placeholder={label}
       placeholderTextColor={colors.textMuted}
-      icon="search"
-      iconColor={colors.textMuted}
-      clearIcon="close-circle"
+      icon={searchIcon}
+      clearIcon={clearIcon}
       clearAccessibilityLabel="Clear"
       right={value === '' ? nothing : undefined}
       value={value}

@@ -1,7 +1,8 @@
 // A list that seldom passes a few hundred rows. It draws its first screenful in one pass, where
 // `List` measures its way there, but it does not recycle its rows.
 import { memo, type ReactElement } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { spacing } from '@/theme/tokens';
 import { useListFrame, type ListFrameProps } from './useListFrame';
 
 type RenderItem<Item> = (row: { item: Item }) => ReactElement;
@@ -36,10 +37,16 @@ export function ShortList<Item>({
   return (
     <FlatList
       {...frame}
+      contentContainerStyle={[frame.contentContainerStyle, styles.spaced]}
+      ListHeaderComponentStyle={styles.spaced}
       renderItem={({ item }) => <KeptRow item={item} render={renderItem} />}
+      // Android would detach a header that scrolls away, and its search box with it.
+      removeClippedSubviews={false}
       initialNumToRender={screenful}
       windowSize={isScrolled ? SCREENS_DRAWN.scrolled : SCREENS_DRAWN.atTop}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ spaced: { gap: spacing.md } });

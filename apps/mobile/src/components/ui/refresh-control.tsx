@@ -7,7 +7,7 @@ interface Props extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
   onRefresh: () => Promise<unknown>;
 }
 
-export function PullToRefresh({ onRefresh, ...fromScrollView }: Props): ReactElement {
+function PullToRefresh({ onRefresh, ...fromScrollView }: Props): ReactElement {
   const [isRefreshing, setRefreshing] = useState(false);
   const refresh = (): void => {
     setRefreshing(true);
@@ -23,3 +23,8 @@ export function PullToRefresh({ onRefresh, ...fromScrollView }: Props): ReactEle
     />
   );
 }
+
+export const refreshControlFor = (
+  onRefresh: Props['onRefresh'] | undefined
+): ReactElement<RefreshControlProps> | undefined =>
+  onRefresh && <PullToRefresh onRefresh={onRefresh} />;

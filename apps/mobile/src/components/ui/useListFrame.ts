@@ -1,8 +1,8 @@
-// What every list has: the screen's gutters, gaps, pull to refresh, a header and an empty state.
+// What every list has: the screen's gutters, pull to refresh, a header and an empty state.
 import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
-import { StyleSheet, View, type FlatListProps } from 'react-native';
+import { StyleSheet, type FlatListProps } from 'react-native';
 import { spacing } from '@/theme/tokens';
-import { PullToRefresh } from './PullToRefresh';
+import { refreshControlFor } from './refresh-control';
 
 export interface ListFrameProps {
   /** Names what is listed. When it changes, the list goes back to its top. */
@@ -16,20 +16,15 @@ interface Scroller {
   scrollToOffset: (to: { offset: number; animated: boolean }) => void;
 }
 
-type Frame<List> = { ref: RefObject<List | null>; ItemSeparatorComponent: typeof Gap } & Pick<
+type Frame<List> = { ref: RefObject<List | null> } & Pick<
   FlatListProps<unknown>,
   | 'ListHeaderComponent'
-  | 'ListHeaderComponentStyle'
   | 'ListEmptyComponent'
   | 'refreshControl'
   | 'onScroll'
   | 'keyboardShouldPersistTaps'
   | 'contentContainerStyle'
 >;
-
-function Gap(): ReactElement {
-  return <View style={styles.gap} />;
-}
 
 /** Until it is scrolled, a list should draw only what is in sight: opening and searching wait on it. */
 export function useListFrame<List extends Scroller>({
@@ -49,11 +44,9 @@ export function useListFrame<List extends Scroller>({
   const frame: Frame<List> = {
     ref,
     onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0),
-    ItemSeparatorComponent: Gap,
     ListHeaderComponent: header,
-    ListHeaderComponentStyle: styles.header,
     ListEmptyComponent: empty,
-    refreshControl: onRefresh && <PullToRefresh onRefresh={onRefresh} />,
+    refreshControl: refreshControlFor(onRefresh),
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: styles.content,
   };
@@ -62,6 +55,4 @@ export function useListFrame<List extends Scroller>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xxxl },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
-  gap: { height: spacing.md },
 });
