@@ -47,6 +47,7 @@ export function FigureScreen(): ReactElement {
       <Counted
         title={`Open issues: ${SEVERITY_LABELS[severity].label}`}
         noun="issue"
+        screenful={7}
         records={figures.openIssues[severity]}
       >
         {issue => <IssueCard issue={issue} />}
@@ -58,6 +59,7 @@ export function FigureScreen(): ReactElement {
       <Counted
         title={`Incidents, last ${RECENT_DAYS} days`}
         noun="incident"
+        screenful={6}
         records={figures.recentIncidents}
       >
         {incident => <IncidentCard incident={incident} />}
@@ -66,7 +68,12 @@ export function FigureScreen(): ReactElement {
   }
   if (figure === 'overdue' && person) {
     return (
-      <Counted title={`Overdue: ${person}`} noun="task" records={figures.overdue.get(of) ?? []}>
+      <Counted
+        title={`Overdue: ${person}`}
+        noun="task"
+        screenful={6}
+        records={figures.overdue.get(of) ?? []}
+      >
         {task => <TaskCard task={task} hideAssignee />}
       </Counted>
     );
@@ -75,7 +82,7 @@ export function FigureScreen(): ReactElement {
     const title = of === 'expired' ? 'Expired containers' : `Expiring in ${NEAR_EXPIRY_DAYS} days`;
     const soonestFirst = sortedBy(figures.expiring[of], container => container.expiry_date ?? '');
     return (
-      <Counted title={title} noun="container" records={soonestFirst}>
+      <Counted title={title} noun="container" screenful={6} records={soonestFirst}>
         {container => <ContainerCard container={container} />}
       </Counted>
     );
@@ -87,8 +94,8 @@ interface CountedProps<Item> {
   title: string;
   noun: string;
   records: readonly Item[];
-  /** A month's work, where the other figures count only what needs attention. */
-  isLong?: boolean;
+  /** For a short list of what needs attention. A month's work is a long one. */
+  screenful?: number;
   toolbar?: ReactNode;
   children: (record: Item) => ReactElement;
 }
@@ -97,7 +104,7 @@ function Counted<Item extends { id: string }>({
   title,
   noun,
   records,
-  isLong,
+  screenful,
   toolbar,
   children,
 }: CountedProps<Item>): ReactElement {
@@ -115,7 +122,7 @@ function Counted<Item extends { id: string }>({
       toolbar={toolbar}
       scroll={false}
     >
-      {isLong ? <List key={noun} {...list} /> : <ShortList screenful={7} {...list} />}
+      {screenful ? <ShortList screenful={screenful} {...list} /> : <List key={noun} {...list} />}
     </ManagerScreen>
   );
 }
@@ -128,7 +135,6 @@ function CompletionLists({ submitted, due }: MonthCompletion): ReactElement {
   ];
   const frame = {
     title: 'Inspections this month',
-    isLong: true,
     toolbar: <ChipGroup label="Show" options={options} value={shown} onSelect={setShown} />,
   };
   return shown === 'due' ? (

@@ -1,6 +1,6 @@
 // The state of safety on campus, in five figures that each open what they counted.
 import { NEAR_EXPIRY_DAYS, SEVERITIES } from '@campus-safety/domain';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
@@ -22,6 +22,8 @@ import { RECENT_DAYS, type Figures } from './figures';
 import { openFigure, useFigures } from './useFigures';
 
 const WORST_FIRST = [...SEVERITIES].reverse();
+/** On a phone. The others are drawn just after the screen shows. */
+const PEOPLE_IN_SIGHT = 3;
 
 export function OverviewScreen(): ReactElement {
   const figures = useFigures();
@@ -94,12 +96,13 @@ function Sections({
 
 function OverdueByPerson({ overdue }: Pick<Figures, 'overdue'>): ReactElement {
   const users = useTable('users');
+  const drawn = useDeferredValue(Infinity, PEOPLE_IN_SIGHT);
   return (
     <RowGroup>
       {overdue.size === 0 && (
         <RowItem icon="checkmark-circle" tone="green" title="Nothing is overdue" />
       )}
-      {[...overdue].map(([id, tasks]) => {
+      {[...overdue].slice(0, drawn).map(([id, tasks]) => {
         const user = users.get(id);
         return (
           <RowItem

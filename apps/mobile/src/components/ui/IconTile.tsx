@@ -5,10 +5,14 @@ import { stylesOf } from '@/theme/styles-of';
 import { colors, radii, tones, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 
+const SIZES = { 36: 36, 38: 38, 44: 44, 48: 48, 52: 52, 56: 56, 64: 64, 72: 72, 96: 96 };
+
+export type TileSize = keyof typeof SIZES;
+
 interface Props {
   icon: IconName;
   tone?: Tone;
-  size?: number;
+  size?: TileSize;
   round?: boolean;
   /** White on the full colour, as in the logo. */
   solid?: boolean;
@@ -22,9 +26,10 @@ export const IconTile = memo(function IconTile({
   solid,
 }: Props): ReactElement {
   const palette = tones[tone];
-  const shape = { width: size, height: size, borderRadius: round ? radii.pill : size * 0.3 };
   return (
-    <View style={[styles.tile, shape, (solid ? solids : tints)[tone]]}>
+    <View
+      style={[styles.tile, shapes[size], round && styles.round, (solid ? solids : tints)[tone]]}
+    >
       <Icon
         name={icon}
         size={Math.round(size * 0.48)}
@@ -34,7 +39,11 @@ export const IconTile = memo(function IconTile({
   );
 });
 
+const shapes = stylesOf(SIZES, size => ({ width: size, height: size, borderRadius: size * 0.3 }));
 const solids = stylesOf(tones, ({ solid }) => ({ backgroundColor: solid }));
 const tints = stylesOf(tones, ({ tint }) => ({ backgroundColor: tint }));
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+  round: { borderRadius: radii.pill },
+});

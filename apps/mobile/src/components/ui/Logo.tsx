@@ -1,7 +1,7 @@
 // The app's mark.
 import type { ReactElement } from 'react';
-import { IconTile } from './IconTile';
+import { IconTile, type TileSize } from './IconTile';
 
-export function Logo({ size = 44 }: { size?: number }): ReactElement {
+export function Logo({ size = 44 }: { size?: TileSize }): ReactElement {
   return <IconTile icon="shield-checkmark" size={size} solid />;
 }

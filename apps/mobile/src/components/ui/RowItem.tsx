@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IS_LARGE_TEXT } from '@/theme/large-text';
 import { colors, sizes, spacing, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { IconTile, type TileSize } from './IconTile';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -30,7 +30,7 @@ export interface RowItemProps {
 }
 
 interface Props extends RowItemProps {
-  tileSize?: number;
+  tileSize?: TileSize;
   style?: StyleProp<ViewStyle>;
 }
 
