@@ -24,12 +24,16 @@
       #root {
         display: flex;
       }
-      /* A covered screen keeps its size. With none, its list would draw every row to fill it. */
-      #root [aria-hidden='true'][style*='display: none'] {
-        display: flex !important;
-        visibility: hidden;
+      /* What ScreenStack.web.tsx draws. */
+      .stacked {
+        position: absolute;
+        inset: 0;
+        display: flex;
+        flex-direction: column;
       }
-      /* A tab in the background stays out of the keyboard's way. */
+      /* A covered screen or tab stays out of the keyboard's way, but keeps its size. With none, its
+         list would draw every row to fill it. */
+      .stacked[aria-hidden='true'],
       #root [aria-hidden='true']:has([role='main']) {
         visibility: hidden;
       }
