@@ -1,5 +1,5 @@
 // How much of something is done.
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import { colors, radii } from '@/theme/tokens';
@@ -14,18 +14,22 @@ interface Props {
 
 export function ProgressBar({ value, total, label, onTeal }: Props): ReactElement {
   const share = total > 0 ? Math.min(value / total, 1) : 0;
+  // It fades in, so its screen need not wait for it.
+  const isDrawn = useDeferredValue(true, false);
   // In a browser Paper's bar takes its parent's whole height, and names no value by itself.
   return (
     <View style={styles.height}>
-      <PaperProgressBar
-        aria-label={label}
-        aria-valuenow={Math.round(share * 100)}
-        aria-valuetext={`${value} of ${total}`}
-        progress={share}
-        color={onTeal ? colors.accent : colors.primary}
-        style={[styles.height, styles.round, onTeal ? styles.trackOnTeal : styles.track]}
-        fillStyle={styles.round}
-      />
+      {isDrawn && (
+        <PaperProgressBar
+          aria-label={label}
+          aria-valuenow={Math.round(share * 100)}
+          aria-valuetext={`${value} of ${total}`}
+          progress={share}
+          color={onTeal ? colors.accent : colors.primary}
+          style={[styles.height, styles.round, onTeal ? styles.trackOnTeal : styles.track]}
+          fillStyle={styles.round}
+        />
+      )}
     </View>
   );
 }
