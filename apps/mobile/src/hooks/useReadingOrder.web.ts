@@ -2,6 +2,7 @@
 import { useLayoutEffect, type RefObject } from 'react';
 
 const indexes = new WeakMap<Element, number>();
+const unsorted = new WeakSet<Element>();
 
 const follows = (later: Element, earlier: Element): boolean =>
   (earlier.compareDocumentPosition(later) & Node.DOCUMENT_POSITION_FOLLOWING) !== 0;
@@ -27,8 +28,9 @@ export function useReadingOrder(cell: RefObject<Element | null>, index: number):
     const list = element?.parentElement;
     if (!list) return;
     indexes.set(element, index);
+    unsorted.add(list);
     // Once every cell has noted its index. Only a keyboard in the list can't wait for the paint.
     const soon = list.contains(document.activeElement) ? queueMicrotask : setTimeout;
-    soon(() => element.isConnected && putInOrder(list));
+    soon(() => element.isConnected && unsorted.delete(list) && putInOrder(list));
   }, [cell, index]);
 }

@@ -2,11 +2,13 @@
 import {
   NEAR_EXPIRY_DAYS,
   SEVERITIES,
+  type Container,
   type Inspection,
   type MonthCompletion,
+  type Task,
 } from '@campus-safety/domain';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { IncidentCard } from '@/components/incidents/IncidentCard';
 import { ContainerCard } from '@/components/inventory/ContainerCard';
 import { IssueCard } from '@/components/issues/IssueCard';
@@ -27,6 +29,12 @@ import { SEVERITY_LABELS } from '@/lib/labels';
 import { newestFirst, sortedBy } from '@/lib/natural-order';
 import { RECENT_DAYS } from './figures';
 import { useFigures, type FigureName } from './useFigures';
+
+type Order<Item> = (records: readonly Item[]) => Item[];
+
+const byExpiry: Order<Container> = all => sortedBy(all, each => each.expiry_date ?? '');
+const byDueDate: Order<Task> = all => sortedBy(all, each => each.due_date);
+const latestFirst: Order<Inspection> = all => newestFirst(all, each => each.submitted_at ?? '');
 
 export function FigureScreen(): ReactElement {
   const { figure, of = '' } = useLocalSearchParams<{ figure: FigureName; of?: string }>();
@@ -80,9 +88,14 @@ export function FigureScreen(): ReactElement {
   }
   if (figure === 'containers' && (of === 'expired' || of === 'near_expiry')) {
     const title = of === 'expired' ? 'Expired containers' : `Expiring in ${NEAR_EXPIRY_DAYS} days`;
-    const soonestFirst = sortedBy(figures.expiring[of], container => container.expiry_date ?? '');
     return (
-      <Counted title={title} noun="container" screenful={6} records={soonestFirst}>
+      <Counted
+        title={title}
+        noun="container"
+        screenful={6}
+        records={figures.expiring[of]}
+        order={byExpiry}
+      >
         {container => <ContainerCard container={container} />}
       </Counted>
     );
@@ -94,6 +107,7 @@ interface CountedProps<Item> {
   title: string;
   noun: string;
   records: readonly Item[];
+  order?: Order<Item>;
   /** For a short list of what needs attention. A month's work is a long one. */
   screenful?: number;
   toolbar?: ReactNode;
@@ -104,12 +118,14 @@ function Counted<Item extends { id: string }>({
   title,
   noun,
   records,
+  order,
   screenful,
   toolbar,
   children,
 }: CountedProps<Item>): ReactElement {
+  const data = useMemo(() => order?.(records) ?? records, [order, records]);
   const list = {
-    data: records,
+    data,
     keyExtractor: (record: Item) => record.id,
     renderItem: ({ item }: { item: Item }) => children(item),
     onRefresh: syncNow,
@@ -138,15 +154,11 @@ function CompletionLists({ submitted, due }: MonthCompletion): ReactElement {
     toolbar: <ChipGroup label="Show" options={options} value={shown} onSelect={setShown} />,
   };
   return shown === 'due' ? (
-    <Counted {...frame} noun="task" records={sortedBy(due, task => task.due_date)}>
+    <Counted {...frame} noun="task" records={due} order={byDueDate}>
       {task => <TaskCard task={task} />}
     </Counted>
   ) : (
-    <Counted
-      {...frame}
-      noun="inspection"
-      records={newestFirst(submitted, each => each.submitted_at ?? '')}
-    >
+    <Counted {...frame} noun="inspection" records={submitted} order={latestFirst}>
       {inspection => <SubmittedCard inspection={inspection} />}
     </Counted>
   );
