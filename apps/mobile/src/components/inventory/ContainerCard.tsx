@@ -14,6 +14,8 @@ export const ContainerCard = memo(function ContainerCard({
   container: Container;
 }): ReactElement {
   const cas = container.cas ? ` · CAS ${container.cas}` : '';
+  // One badge for them all, since each keystroke of a search draws every card again.
+  const hazards = container.hazard_classes.map(hazardLabel).join(', ');
   return (
     <RowCard
       icon="flask"
@@ -23,10 +25,7 @@ export const ContainerCard = memo(function ContainerCard({
       badges={
         <>
           <ContainerBadges container={container} />
-          {container.hazard_classes.map((hazard, index) => (
-            // By position, so that a recycled card keeps its badges' views.
-            <Badge key={index} label={hazardLabel(hazard)} />
-          ))}
+          {!!hazards && <Badge label={hazards} />}
         </>
       }
       onPress={() => router.push(`/containers/${container.id}`)}
