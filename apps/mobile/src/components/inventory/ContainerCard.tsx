@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { RowCard } from '@/components/ui/RowCard';
 import { usePlaceLabel } from '@/hooks/useNames';
-import { hazardLabel, quantityLabel } from './container-labels';
+import { hazardsLabel, quantityLabel } from './container-labels';
 import { ContainerBadges } from './ContainerBadges';
 
 export const ContainerCard = memo(function ContainerCard({
@@ -15,7 +15,7 @@ export const ContainerCard = memo(function ContainerCard({
 }): ReactElement {
   const cas = container.cas ? ` · CAS ${container.cas}` : '';
   // One badge for them all, since each keystroke of a search draws every card again.
-  const hazards = container.hazard_classes.map(hazardLabel).join(', ');
+  const hazards = hazardsLabel(container.hazard_classes);
   return (
     <RowCard
       icon="flask"

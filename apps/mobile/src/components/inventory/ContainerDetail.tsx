@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { usePlaceLabel } from '@/hooks/useNames';
 import { formatDate } from '@/lib/format';
-import { hazardLabel, quantityLabel } from './container-labels';
+import { hazardsLabel, quantityLabel } from './container-labels';
 import { ContainerBadges } from './ContainerBadges';
 import { ContainerHistory } from './ContainerHistory';
 import { DisposeSheet } from './DisposeSheet';
@@ -39,11 +39,7 @@ export function ContainerDetail({ container }: { container: Container }): ReactE
         <DetailRow icon="barcode" label="CAS number" value={cas} />
         <DetailRow icon="beaker" label="Amount" value={quantityLabel(container)} />
         <DetailRow icon="location" label="Room" value={usePlaceLabel(container)} />
-        <DetailRow
-          icon="warning"
-          label="Hazard classes"
-          value={hazard_classes.map(hazardLabel).join(', ')}
-        />
+        <DetailRow icon="warning" label="Hazard classes" value={hazardsLabel(hazard_classes)} />
         <DetailRow icon="calendar" label="Received date" value={formatDate(received_date)} />
         <DetailRow icon="time" label="Expiry date" value={expiry_date && formatDate(expiry_date)} />
       </RowGroup>

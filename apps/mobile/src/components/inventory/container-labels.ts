@@ -14,6 +14,9 @@ export const quantityLabel = ({ amount, unit }: Quantity): string => `${amount} 
 
 export const hazardLabel = capitalised;
 
+export const hazardsLabel = (hazards: readonly string[]): string =>
+  hazards.map(hazardLabel).join(', ');
+
 /** The usual classes, and then any others that are in use. */
 export const hazardOptions = (inUse: Iterable<string>): Option[] =>
   [...new Set([...HAZARD_CLASSES, ...inUse])].map(value => ({ value, label: hazardLabel(value) }));
