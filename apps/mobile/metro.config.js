@@ -6,6 +6,11 @@ const config = getDefaultConfig(__dirname);
 // The cache is shared by the whole machine, and a cached module can hold the routes' folder.
 config.cacheVersion = __dirname;
 
+// Expo's own import transform reads each import through a getter, which a browser is slow to call.
+config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+  transform: { experimentalImportSupport: platform !== 'web' },
+});
+
 const isUnused = (name, importer) =>
   // Paper's default icon font: the theme maps its icons to Ionicons.
   name.endsWith('vector-icons/MaterialCommunityIcons') ||
