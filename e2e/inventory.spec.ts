@@ -214,3 +214,25 @@ test('a long list scrolls to its last container', async ({ deviceOf, server, cam
     expect(await cardTitled(page, 'Buffer 450').count()).toBe(1);
   }).toPass({ intervals: [100] });
 });
+
+test('a card that grows while it is shown moves the next one down', async ({
+  deviceOf,
+  server,
+  campus,
+}) => {
+  const { store, stock } = await addRooms(campus);
+  await stock('Acetone', { room_id: store.id });
+  await stock('Benzene');
+  const page = await deviceOf(server.technician, { path: '/inventory' });
+  async function gap() {
+    const upper = await cardTitled(page, 'Acetone').boundingBox();
+    const lower = await cardTitled(page, 'Benzene').boundingBox();
+    return Math.round(lower.y - upper.y - upper.height);
+  }
+  await expect.poll(gap).toBe(12);
+
+  const name = 'Solvent store behind the loading dock of the north wing';
+  await campus.put('rooms', { id: store.id, name });
+  await expect(cardTitled(page, 'Acetone')).toContainText(name);
+  await expect.poll(gap).toBe(12);
+});

@@ -37,6 +37,10 @@
       #root [aria-hidden='true']:has([role='main']) {
         visibility: hidden;
       }
+      /* What ListCell.web.tsx draws. */
+      .cell {
+        display: flex;
+      }
       /* What Icon.web.tsx draws. */
       .glyph {
         flex-shrink: 0;

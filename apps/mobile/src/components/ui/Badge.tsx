@@ -1,7 +1,7 @@
 // A status in words on a coloured pill.
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { stylesOf } from '@/theme/styles-of';
+import { toneFills } from '@/theme/surfaces';
 import { radii, spacing, tones, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,7 +13,7 @@ export interface BadgeProps {
 }
 
 export const Badge = memo(function Badge({ label, tone = 'grey', icon }: BadgeProps): ReactElement {
-  const pill = [styles.pill, fills[tone]];
+  const pill = [styles.pill, toneFills[tone]];
   if (!icon)
     return (
       <Text variant="badge" tone={tone} style={pill}>
@@ -30,13 +30,10 @@ export const Badge = memo(function Badge({ label, tone = 'grey', icon }: BadgePr
   );
 });
 
-const fills = stylesOf(tones, ({ fill }) => ({ backgroundColor: fill }));
-
 const styles = StyleSheet.create({
   pill: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    overflow: 'hidden',
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radii.md,

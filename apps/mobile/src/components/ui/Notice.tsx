@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { toneFills } from '@/theme/surfaces';
 import { radii, spacing, tones, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -26,10 +27,7 @@ export function Notice({ message, title, tone = 'blue', icon, children }: Props)
   const isError = tone === 'red';
   useAnnouncement(isError ? message : undefined);
   return (
-    <View
-      role={isError ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: tones[tone].fill }]}
-    >
+    <View role={isError ? 'alert' : undefined} style={[styles.notice, toneFills[tone]]}>
       <Icon name={icon ?? ICONS[tone] ?? 'information-circle'} color={tones[tone].text} />
       <View style={styles.words}>
         {!!title && (

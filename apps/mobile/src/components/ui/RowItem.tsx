@@ -5,7 +5,6 @@ import { IS_LARGE_TEXT } from '@/theme/large-text';
 import { colors, sizes, spacing, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile, type TileSize } from './IconTile';
-import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -63,17 +62,15 @@ export function RowItem({
       )}
       {leading ?? (icon && !IS_LARGE_TEXT && <IconTile icon={icon} tone={tone} size={tileSize} />)}
       <View style={styles.words}>
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant="rowTitle" style={styles.title}>
+          {title}
+        </Text>
         {!!subtitle && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.subtitle}>
             {subtitle}
           </Text>
         )}
-        {!!badges && (
-          <Row gap="xs" style={styles.badges}>
-            {badges}
-          </Row>
-        )}
+        {badges}
       </View>
       {trailing ? (
         <View>{trailing}</View>
@@ -115,8 +112,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
   },
-  words: { flex: 1, gap: spacing.xxs },
-  badges: { marginTop: spacing.xs },
+  // The two texts each fill a line, and the badges flow after them with no box of their own.
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  title: { width: '100%' },
+  subtitle: { width: '100%', marginTop: -spacing.xxs, marginBottom: spacing.xxs },
   withActions: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 // Text in one of the theme's type styles.
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
+import { I18nManager, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { customText } from 'react-native-paper';
 import { stylesOf } from '@/theme/styles-of';
 import { colors, tones, typography, type Tone } from '@/theme/tokens';
@@ -45,7 +45,15 @@ export const Text = memo(function Text({
   );
 });
 
-const inks = stylesOf(colors, color => ({ color }));
-const toneInks = stylesOf(tones, ({ text }) => ({ color: text }));
+/** Paper sets colour and direction inline, which a browser would work out again at each render. */
+const inkOf = (color: string): TextStyle => ({
+  color,
+  writingDirection: I18nManager.getConstants().isRTL ? 'rtl' : 'ltr',
+  // A positioned text gets a paint layer of its own.
+  position: 'static',
+});
+
+const inks = stylesOf(colors, inkOf);
+const toneInks = stylesOf(tones, ({ text }) => inkOf(text));
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
