@@ -1,5 +1,5 @@
 // A round button that shows only an icon.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { stylesOf } from '@/theme/styles-of';
 import { colors, radii, sizes, tones } from '@/theme/tokens';
@@ -26,7 +26,7 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -51,7 +51,7 @@ export function IconButton({
       <CountBadge count={count} tone="teal" />
     </View>
   );
-}
+});
 
 const grounds = stylesOf(LOOKS, ({ ground, edge }) => ({
   backgroundColor: ground,

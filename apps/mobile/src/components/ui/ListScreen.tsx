@@ -7,7 +7,7 @@ import { ScreenTitle } from './ScreenTitle';
 
 interface Props extends ScreenBodyProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   actions?: ReactNode;
   back?: boolean;
 }

@@ -1,11 +1,11 @@
 // A header's title and subtitle, filling the room between its buttons.
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 
 interface Props {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   variant: 'display' | 'title' | 'barTitle';
   centered?: boolean;
   onTeal?: boolean;
