@@ -47,5 +47,16 @@ for (const { kind, path, add } of LISTS) {
       for (let number = 2; number <= ROWS; number++) await stepTo(number, 'Tab');
       for (let number = ROWS - 1; number >= 1; number--) await stepTo(number, 'Shift+Tab');
     });
+
+    test('goes back to its top when it is searched', async ({ deviceOf, server }) => {
+      const page = await deviceOf(server.manager, { path });
+      await cardTitled(page, 'Row 1').hover();
+      await expect(async () => {
+        await page.mouse.wheel(0, 10_000);
+        expect(await cardTitled(page, `Row ${ROWS}`).count()).toBe(1);
+      }).toPass({ intervals: [100] });
+      await page.getByRole('searchbox').fill('row');
+      await expect(cardTitled(page, 'Row 1')).toBeInViewport();
+    });
   });
 }

@@ -52,6 +52,7 @@ export function LocationsScreen(): ReactElement {
     >
       <ShortList
         screenful={8}
+        viewKey={query}
         data={matchingOptions(buildings, query)}
         keyExtractor={building => building.value}
         onRefresh={syncNow}

@@ -123,6 +123,7 @@ export function PlacesSheet({ initialIds, scheduled, onDone }: Props): ReactElem
         />
       </View>
       <List
+        viewKey={query}
         data={items}
         keyExtractor={({ key }) => key}
         getItemType={({ place }) => (place ? 'place' : 'building')}

@@ -67,6 +67,7 @@ export function TemplatesScreen(): ReactElement {
     >
       <ShortList
         screenful={8}
+        viewKey={shelf}
         data={shown}
         keyExtractor={template => template.id}
         onRefresh={syncNow}

@@ -57,6 +57,7 @@ export function PickerSheet({
             <SearchPill label="Search" value={query} onChangeText={setQuery} />
           </View>
           <List
+            viewKey={query}
             data={matches}
             extraData={value}
             keyExtractor={option => option.value}

@@ -1,5 +1,12 @@
 // What every list has: the screen's gutters, pull to refresh, a header and an empty state.
-import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { StyleSheet, type FlatListProps } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { refreshControlFor } from './refresh-control';
@@ -35,12 +42,11 @@ export function useListFrame<List extends Scroller>({
 }: ListFrameProps): { frame: Frame<List>; isScrolled: boolean } {
   const ref = useRef<List>(null);
   const [isScrolled, setScrolled] = useState(false);
-  const shownKey = useRef(viewKey);
-  useEffect(() => {
-    // A list opens at its top, and scrolling there would force a layout.
-    if (shownKey.current !== viewKey) ref.current?.scrollToOffset({ offset: 0, animated: false });
-    shownKey.current = viewKey;
-  }, [viewKey]);
+  const returnToTop = useEffectEvent(() => {
+    // Scrolling forces a layout, even where there is nowhere to go.
+    if (isScrolled) ref.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => returnToTop(), [viewKey]);
   const frame: Frame<List> = {
     ref,
     onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0),
