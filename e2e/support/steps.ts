@@ -20,6 +20,15 @@ export const card = (page: Page, name: string | RegExp): Locator =>
 export const cardTitled = (page: Page, title: string): Locator =>
   page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
 
+/** Scrolls a list from its first card until its last is drawn. */
+export async function scrollToEnd(page: Page, first: string, last: string): Promise<void> {
+  await cardTitled(page, first).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    expect(await cardTitled(page, last).count()).toBe(1);
+  }).toPass({ intervals: [100] });
+}
+
 /** Text that is on show. Screens lower in the stack keep theirs in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp): Locator =>
   page.getByText(text).filter({ visible: true });

@@ -4,30 +4,25 @@ import { FilterChips } from '@/components/records/FilterChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchPill } from '@/components/ui/SearchPill';
 import type { InventoryFilters } from '@/hooks/useInventory';
-import { usePlaceLabel } from '@/hooks/useNames';
 import { countOf } from '@/lib/format';
-import { EXPIRY_LABELS, hazardLabel } from './container-labels';
+import { EXPIRY_LABELS } from './container-labels';
 import { InventoryFilterSheet } from './InventoryFilterSheet';
 import { useInventoryView } from './InventoryView';
 
 const STANDING_LABELS = { ...EXPIRY_LABELS, disposed: { label: 'Disposed' } };
 
-/** The names of the filters that the sheet has put in force. */
-const useInForce = ({ roomId, hazards }: InventoryFilters): string[] =>
-  [usePlaceLabel({ room_id: roomId }), ...hazards.map(hazardLabel)].filter(Boolean);
-
 export function FoundSummary(): string {
-  const { filters, containers } = useInventoryView();
-  return [countOf(containers.length, 'container'), ...useInForce(filters)].join(' · ');
+  const { containers, inForce } = useInventoryView();
+  return [countOf(containers.length, 'container'), ...inForce].join(' · ');
 }
 
 export function FiltersButton(): ReactElement {
-  const { filters, change } = useInventoryView();
+  const { filters, change, inForce } = useInventoryView();
   const [isOpen, setOpen] = useState(false);
   const open = useCallback(() => setOpen(true), []);
   return (
     <>
-      <IconButton icon="filter" label="Filters" count={useInForce(filters).length} onPress={open} />
+      <IconButton icon="filter" label="Filters" count={inForce.length} onPress={open} />
       {isOpen && (
         <InventoryFilterSheet filters={filters} onApply={change} onClose={() => setOpen(false)} />
       )}

@@ -12,8 +12,8 @@ import { showFailure } from '@/hooks/useSave';
 import { useCurrentUser } from '@/hooks/useSession';
 import { isWorthTelling, markSeen, unseenBy } from '@/services/push/push.service';
 import { useRecordsStore } from '@/store/records.store';
-import { surfaces } from '@/theme/surfaces';
-import { spacing, tones } from '@/theme/tokens';
+import { surfaces, toneFills } from '@/theme/surfaces';
+import { spacing } from '@/theme/tokens';
 
 export function CriticalIssueBanner(): ReactElement | null {
   const userId = useCurrentUser().id;
@@ -42,7 +42,7 @@ function Alert({ notification, count }: AlertProps): ReactElement | null {
     router.push(`/issues/${issue_id}`);
   };
   return (
-    <View role="alert" style={styles.strip}>
+    <View role="alert" style={toneFills.red}>
       <View style={[surfaces.column, styles.line]}>
         <Text variant="link" tone="red" numberOfLines={3} style={styles.message}>
           {message}
@@ -61,7 +61,6 @@ function Alert({ notification, count }: AlertProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  strip: { backgroundColor: tones.red.fill },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

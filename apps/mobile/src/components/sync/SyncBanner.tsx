@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useConnection, useIsFirstSyncUnfinished, useIsStorageFailing } from '@/hooks/useSync';
-import { surfaces } from '@/theme/surfaces';
+import { surfaces, toneFills } from '@/theme/surfaces';
 import { spacing, tones, type Tone } from '@/theme/tokens';
 
 const CUT_OFF = {
@@ -17,7 +17,7 @@ const PARTIAL = 'Some records haven’t downloaded yet, so lists and counts may 
 function Strip({ tone, icon, text }: { tone: Tone; icon: IconName; text: string }): ReactElement {
   useAnnouncement(text);
   return (
-    <View role="status" style={{ backgroundColor: tones[tone].fill }}>
+    <View role="status" style={toneFills[tone]}>
       <View style={[surfaces.column, styles.strip]}>
         <Icon name={icon} size={16} color={tones[tone].text} />
         <Text variant="captionStrong" tone={tone} style={styles.text}>

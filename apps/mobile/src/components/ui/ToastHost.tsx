@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { hideToast, useFeedbackStore, type ToastKind } from '@/store/feedback.store';
+import { toneFills } from '@/theme/surfaces';
 import { radii, sizes, spacing, tones, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -36,7 +37,7 @@ export function ToastHost(): ReactElement {
           onDismiss={hideToast}
           wrapperStyle={styles.wrapper}
           contentStyle={styles.content}
-          style={[styles.toast, { backgroundColor: tones[tone].fill }]}
+          style={[styles.toast, toneFills[tone]]}
         >
           <View style={styles.line}>
             <Icon name={icon} size={22} color={tones[tone].text} />
